@@ -1,0 +1,3 @@
+export const EXERCISES = [];
+
+export const findExercise = (id) => EXERCISES.find((exercise) => exercise.id === id);
