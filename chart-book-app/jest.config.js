@@ -1,0 +1,28 @@
+// Published as ES modules, which Jest needs compiled.
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'lucide',
+  '@vexflow-fonts',
+  'mediabunny',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${COMPILED.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+export default { projects: ['ios', 'android'].map(project), testTimeout: 60000 };

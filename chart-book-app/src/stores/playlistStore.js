@@ -1,0 +1,71 @@
+import { createStore } from 'zustand/vanilla';
+import { edited } from '../utils/timestamps.js';
+import { newPlaylistChange, tombstone, withItems, withoutSongs } from './bookItems.js';
+import { createSaver } from './saving.js';
+
+const playlistChange = (id, update) => [
+  id,
+  (stored) => (stored && !stored.deleted ? update(stored) : stored),
+];
+
+// Each action tells the user of a failure itself, and then resolves to false or null.
+export function createPlaylistStore({ storage, newId }, { notices }) {
+  const save = createSaver(storage, notices);
+  const change = (id, update) => save({ playlists: [playlistChange(id, update)] });
+  const edit = (id, fieldsFrom) => change(id, (playlist) => edited(playlist, fieldsFrom(playlist)));
+
+  const store = createStore(() => ({
+    /** @type {Map<string, import('./bookItems.js').Playlist>} Deleted ones too. */
+    entries: new Map(),
+    /** The playlists that are not deleted, in the user's order. */
+    list: [],
+
+    async create(name, songIds = []) {
+      const id = newId();
+      return (await save({ playlists: [newPlaylistChange(id, name, songIds)] })) ? id : null;
+    },
+
+    rename: (id, name) => edit(id, () => ({ name })),
+
+    remove: (id) => change(id, tombstone),
+
+    reorder: (ids) =>
+      save({
+        playlists: ids.map((id, position) =>
+          playlistChange(id, (playlist) =>
+            playlist.position === position ? playlist : edited(playlist, { position })
+          )
+        ),
+      }),
+
+    addSongs: (id, added) =>
+      edit(id, ({ songIds }) => ({ songIds: [...new Set([...songIds, ...added])] })),
+
+    removeSong: (id, songId) => change(id, (playlist) => withoutSongs(playlist, new Set([songId]))),
+
+    moveSong: (id, songId, place) =>
+      edit(id, ({ songIds }) => {
+        const others = songIds.filter((other) => other !== songId);
+        if (others.length < songIds.length) others.splice(place, 0, songId);
+        return { songIds: others };
+      }),
+
+    /** A null key takes the pin out. */
+    pinKey: (id, songId, key) =>
+      edit(id, ({ pinnedKeys }) => ({
+        pinnedKeys: Object.fromEntries(
+          Object.entries({ ...pinnedKeys, [songId]: key }).filter(([, pin]) => pin)
+        ),
+      })),
+  }));
+
+  storage.subscribe('playlists', (items) => {
+    const entries = withItems(store.getState().entries, items);
+    const list = [...entries.values()]
+      .filter((playlist) => !playlist.deleted)
+      .sort((a, b) => a.position - b.position || a.name.localeCompare(b.name));
+    store.setState({ entries, list });
+  });
+
+  return store;
+}
