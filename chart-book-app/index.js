@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import App from './App.js';
+import { createPlatformServices } from './src/services/platformServices.js';
+
+const services = createPlatformServices();
+
+registerRootComponent(() => <App services={services} />);

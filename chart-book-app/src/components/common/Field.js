@@ -1,0 +1,41 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { TOUCH_TARGET, colors, radius, space, textStyles } from '../../constants/look.js';
+import Words from './Words.js';
+
+/** A labelled text input with its error or hint under it. Other props go to the input. */
+export default function Field({ label, error, hint, style, inputStyle, ...rest }) {
+  return (
+    <View style={[styles.field, style]}>
+      <Words look="secondary">{label}</Words>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.hintText}
+        style={[styles.input, error && styles.invalid, inputStyle]}
+        {...rest}
+      />
+      {error ? (
+        <Words look="error" role="alert">
+          {error}
+        </Words>
+      ) : null}
+      {hint && !error ? <Words look="small">{hint}</Words> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    ...textStyles.body,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: radius.listRow,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.row,
+  },
+  invalid: { borderColor: colors.danger },
+});

@@ -1,0 +1,5 @@
+import Page from '../components/common/Page.js';
+
+export default function SongListScreen() {
+  return <Page />;
+}

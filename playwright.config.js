@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE, launchOptions } from './e2e/support/chromium.js';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: PHONE,
+    launchOptions: launchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `sirv chart-book-app/dist/web --single --quiet --host 127.0.0.1 --port ${port}`,
+    url: `http://127.0.0.1:${port}`,
+  },
+});
