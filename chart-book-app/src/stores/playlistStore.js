@@ -8,13 +8,19 @@ const playlistChange = (id, update) => [
   (stored) => (stored && !stored.deleted ? update(stored) : stored),
 ];
 
+function moved(ids, id, place) {
+  const others = ids.filter((other) => other !== id);
+  if (others.length < ids.length) others.splice(place, 0, id);
+  return others;
+}
+
 // Each action tells the user of a failure itself, and then resolves to false or null.
 export function createPlaylistStore({ storage, newId }, { notices }) {
   const save = createSaver(storage, notices);
   const change = (id, update) => save({ playlists: [playlistChange(id, update)] });
   const edit = (id, fieldsFrom) => change(id, (playlist) => edited(playlist, fieldsFrom(playlist)));
 
-  const store = createStore(() => ({
+  const store = createStore((_set, get) => ({
     /** @type {Map<string, import('./bookItems.js').Playlist>} Deleted ones too. */
     entries: new Map(),
     /** The playlists that are not deleted, in the user's order. */
@@ -29,9 +35,13 @@ export function createPlaylistStore({ storage, newId }, { notices }) {
 
     remove: (id) => change(id, tombstone),
 
-    reorder: (ids) =>
+    move: (movedId, place) =>
       save({
-        playlists: ids.map((id, position) =>
+        playlists: moved(
+          get().list.map(({ id }) => id),
+          movedId,
+          place
+        ).map((id, position) =>
           playlistChange(id, (playlist) =>
             playlist.position === position ? playlist : edited(playlist, { position })
           )
@@ -44,11 +54,7 @@ export function createPlaylistStore({ storage, newId }, { notices }) {
     removeSong: (id, songId) => change(id, (playlist) => withoutSongs(playlist, new Set([songId]))),
 
     moveSong: (id, songId, place) =>
-      edit(id, ({ songIds }) => {
-        const others = songIds.filter((other) => other !== songId);
-        if (others.length < songIds.length) others.splice(place, 0, songId);
-        return { songIds: others };
-      }),
+      edit(id, ({ songIds }) => ({ songIds: moved(songIds, songId, place) })),
 
     /** A null key takes the pin out. */
     pinKey: (id, songId, key) =>

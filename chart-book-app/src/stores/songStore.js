@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { findExercise } from '../music/chart/exercises.js';
-import { writeRecord } from '../music/formats/record.js';
+import { readRecord, writeRecord } from '../music/formats/record.js';
 import { edited } from '../utils/timestamps.js';
 import {
   newEntry,
@@ -21,6 +21,11 @@ const entryChange = (id, update) => [
   },
 ];
 
+const songChanges = (id, song, settings) => [
+  recordChange(id, writeRecord(song)),
+  entryChange(id, (entry) => (settings ? withSettings(entry, settings) : entry)),
+];
+
 // Each action that writes tells the user of a failure itself, and then resolves to false or null.
 export function createSongStore({ storage, newId, takeFiles }, { notices, playlists }) {
   const save = createSaver(storage, notices);
@@ -33,9 +38,18 @@ export function createSongStore({ storage, newId, takeFiles }, { notices, playli
 
     /** Stores a chart, under `id` or as a new song, with any `settings`. Resolves to its id. */
     async saveSong(song, { id = newId(), settings } = {}) {
-      const songs = [recordChange(id, writeRecord(song))];
-      if (settings) songs.push(entryChange(id, (entry) => withSettings(entry, settings)));
-      return (await save({ songs })) ? id : null;
+      return (await save({ songs: songChanges(id, song, settings) })) ? id : null;
+    },
+
+    /** Copies songs with their settings. `titleOf` gives a copy's title from the original's. */
+    duplicateSongs(ids, titleOf) {
+      const songs = ids.flatMap((original) => {
+        const { record, settings } = get().entries.get(original);
+        const song = record && readRecord(record).song;
+        if (!song) return [];
+        return songChanges(newId(), { ...song, title: titleOf(song.title) }, settings);
+      });
+      return save({ songs });
     },
 
     /** Takes effect at once, and is stored behind. */

@@ -2,16 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, colors } from '../../constants/look.js';
 import { clamp } from '../../music/limits.js';
-
-const DIRECTIONS = {
-  increment: 1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  decrement: -1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { adjustable } from './adjustable.js';
 
 /** The library's slider takes no keys in a browser, so the frame around it is the control. */
 export default function RangeSlider({
@@ -25,28 +16,14 @@ export default function RangeSlider({
   onRelease,
   style,
 }) {
-  function nudge(action) {
-    if (!DIRECTIONS[action]) return;
-    const next = clamp(value + DIRECTIONS[action] * step, range);
+  function handleNudge(direction) {
+    const next = clamp(value + direction * step, range);
     onChange?.(next);
     onRelease?.(next);
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      tabIndex={0}
-      aria-label={label}
-      aria-valuemin={Math.round(range.min)}
-      aria-valuemax={Math.round(range.max)}
-      aria-valuenow={Math.round(value)}
-      aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
-      onKeyDown={({ nativeEvent }) => nudge(nativeEvent.key)}
-      style={style}
-    >
+    <View {...adjustable({ label, value, valueText, range, onNudge: handleNudge })} style={style}>
       <View aria-hidden>
         <Slider
           tapToSeek

@@ -12,6 +12,7 @@ export default {
   name: 'Name',
   nameRequired: 'Name is required',
   nameTooLong: 'A name can have up to {{max}} characters',
+  new: 'New',
   rename: 'Rename',
   save: 'Save',
   saved: 'Saved',

@@ -8,6 +8,7 @@ import { keyDistance, shiftKey } from '../theory/keys.js';
  * @property {number} capo
  * @property {string} styleId
  * @property {number} tempo
+ * @property {boolean} [isTempoChosen] The musician set the tempo, so a change of style keeps it.
  * @property {number} repeats
  * @property {Object<string, {volume: number, muted: boolean}>} mixer By role.
  * @property {Object<string, Object<string, string>>} sounds Sound ids, by style id and role.
