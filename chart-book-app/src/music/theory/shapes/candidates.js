@@ -1,0 +1,56 @@
+import { holdsAll } from '../chordTones.js';
+import { placeEffort } from './effort.js';
+import { fingered, heldWith } from './fingering.js';
+import { gripsOn } from './grips.js';
+import { listedShapes } from './listed.js';
+import { MUTED, TUNINGS, toneAt } from './neck.js';
+import { searchNeck } from './search.js';
+
+/**
+ * @typedef {object} Target Three tone sets that say what a shape has to sound.
+ * @property {number} allowed
+ * @property {number} needed
+ * @property {number} first What the first string played may have.
+ */
+
+const TOP_FOUR_STRINGS_FROM = 2;
+const SEARCHED_TO_FINGER = 16;
+
+function soundsRight(frets, tuning, { allowed, needed }) {
+  const tones = frets.reduce((sum, fret, string) => sum | toneAt(tuning[string], fret), 0);
+  return holdsAll(allowed, tones) && holdsAll(tones, needed);
+}
+
+function onItsBass({ frets, fingers, source }, tuning, target) {
+  const bassString = frets.findIndex((fret, string) => toneAt(tuning[string], fret) & target.first);
+  // Barres are often listed across all six strings, though the bass note is on the fifth.
+  const trimmed = frets.map((fret, string) => (string < bassString ? MUTED : fret));
+  if (bassString < 0 || bassString > TOP_FOUR_STRINGS_FROM) return [];
+  if (!soundsRight(trimmed, tuning, target)) return [];
+  const shape = heldWith(trimmed, fingers) ?? fingered(trimmed);
+  return shape ? [{ shape, source }] : [];
+}
+
+/** The shapes that players know, where their notes really are the target's. */
+export function knownCandidates(chord, instrument, target) {
+  const tuning = TUNINGS[instrument];
+  const grips = instrument === 'guitar' ? gripsOn(chord.bass ?? chord.root) : [];
+  return [...grips, ...listedShapes(chord.root, instrument)]
+    .filter(({ frets }) => soundsRight(frets, tuning, target))
+    .flatMap((known) => onItsBass(known, tuning, target));
+}
+
+/** The most promising shapes on the whole neck. Only these few are worth fingering. */
+export function searchedCandidates(instrument, target) {
+  const tuning = TUNINGS[instrument];
+  const byPlace = searchNeck(tuning, target)
+    .map((frets) => ({ frets, effort: placeEffort(frets, tuning) }))
+    .sort((a, b) => a.effort - b.effort);
+  const candidates = [];
+  for (const { frets } of byPlace) {
+    const shape = fingered(frets);
+    if (shape) candidates.push({ shape, source: 'searched' });
+    if (candidates.length === SEARCHED_TO_FINGER) break;
+  }
+  return candidates;
+}

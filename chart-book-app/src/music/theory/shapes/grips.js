@@ -1,0 +1,56 @@
+import { mod12, pitchClass } from '../pitches.js';
+import { MUTED, TUNINGS } from './neck.js';
+
+// What guitar teachers give first, as frets and then fingers, each with its root on the lowest
+// string played. They carry no names: a grip serves the chords whose notes it has.
+const OPEN_GRIPS = [
+  'x32010 032010, x02220 001230, 320003 210003, 022100 023100, xx0232 000132',
+  'x02210 002310, 022000 023000, xx0231 000231, x02010 002010, 020000 020000, xx0211 000211',
+  'x32310 032410, x02020 002030, 320001 320001, 020100 020100, xx0212 000213, x21202 021304',
+  'xx3210 003210, x32210 042310, 022xxx 011000, x022xx 001100, xx023x 000130',
+];
+
+const MOVABLE_GRIPS = [
+  // Barre chords on the sixth string, and the four-string F.
+  '133211 134211, 133111 134111, 131211 131211, 131111 131111, 133311 123411, 131311 131411',
+  'xx3211 003211',
+  // Barre chords on the fifth string.
+  'x13331 012341, x13321 013421, x13131 013141, x13121 013121, x13231 013241, x13341 012341',
+  'x13311 013411, x13141 013141, x13333 013333, x13221 014231',
+  // Power chords.
+  '133xxx 134000, x133xx 013400',
+  // Jazz grips on the sixth string.
+  '1x221x 103420, 2x132x 201430, 2x122x 201340, 2x221x 203410, 2x121x 201310, 1x123x 102340',
+  '1x122x 102340, 2x231x 203410, 3x331x 203410, 3x321x 304210, 1x1224 101224',
+  // Jazz grips on the fifth string.
+  'x1212x 013240, x2313x 023140, x21222 021333, x2121x 021310, x2123x 021340, x3133x 021340',
+  'x2132x 021430, x21122 021134, x11111 011111, x21221 021341, x21244 021344, x1232x 012430',
+  'x21233 021344',
+];
+
+const readGrips = (rows) =>
+  rows
+    .flatMap((row) => row.split(', '))
+    .map((grip) => {
+      const [frets, fingers] = grip
+        .split(' ')
+        .map((marks) => [...marks].map((mark) => (mark === 'x' ? MUTED : Number(mark))));
+      const rootString = frets.findIndex((fret) => fret !== MUTED);
+      return { frets, fingers, rootPitch: TUNINGS.guitar[rootString] + frets[rootString] };
+    });
+
+const [openGrips, movableGrips] = [OPEN_GRIPS, MOVABLE_GRIPS].map(readGrips);
+
+/** The open grips on a root, and every movable one at its lowest place with no open string. */
+export function gripsOn(root) {
+  const shiftOf = ({ rootPitch }) => mod12(pitchClass(root) - rootPitch);
+  const placed = (source) => (grip) => ({
+    frets: grip.frets.map((fret) => (fret === MUTED ? fret : fret + shiftOf(grip))),
+    fingers: grip.fingers,
+    source,
+  });
+  return [
+    ...openGrips.filter((grip) => shiftOf(grip) === 0).map(placed('openGrip')),
+    ...movableGrips.map(placed('movableGrip')),
+  ];
+}
