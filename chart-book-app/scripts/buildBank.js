@@ -1,1 +1,3 @@
-export {};
+import { ensureBank } from './ensureBank.js';
+
+await ensureBank();
