@@ -1,0 +1,118 @@
+import { SAMPLE_RATE } from './frames.js';
+
+/**
+ * @typedef {object} Shading How a clip is played.
+ * @property {import('../formats/bankFile.js').Clip} clip
+ * @property {number} semitones
+ * @property {number} [cutoff] The frequency above which it is dulled, by 6 dB an octave.
+ * @property {number} [decay] The seconds in which a further damping takes it down by 1/e.
+ */
+
+/**
+ * @typedef {object} Wave A shaded clip at the output rate, worked out only as far as it was played.
+ * @property {Int16Array} samples
+ * @property {number} filled
+ * @property {number} length Infinite for a sound that holds.
+ */
+
+const PHASE_BITS = 20;
+const PHASE_MASK = (1 << PHASE_BITS) - 1;
+const TABLE_BITS = 10;
+const LEVEL_BITS = 29;
+const STRETCH_FRAMES = 256;
+const QUIET_DECAYS = 7;
+
+/** Interpolation can overshoot, so a wave is stored this much below its clip. */
+export const WAVE_HEADROOM = 0.75;
+
+const weightTable = (weigh) =>
+  Int16Array.from({ length: 1 << TABLE_BITS }, (_, i) =>
+    Math.round(weigh(i / (1 << TABLE_BITS)) * (1 << 14))
+  );
+
+let spline;
+
+/** The Catmull-Rom weights of four neighbouring samples, at each point between the middle two. */
+const splineWeights = () =>
+  (spline ??= [
+    (x) => ((2 - x) * x - 1) * (x / 2),
+    (x) => (1.5 * x - 2.5) * x * x + 1,
+    (x) => ((4 - 3 * x) * x + 1) * (x / 2),
+    (x) => (x - 1) * x * (x / 2),
+  ].map(weightTable));
+
+/** @returns {Wave} */
+export function createWave({ clip, semitones, cutoff = Infinity, decay = Infinity }) {
+  const speed = (2 ** (semitones / 12) * clip.sampleRate) / SAMPLE_RATE;
+  const repeats = clip.loopFrames ? QUIET_DECAYS / Math.log(1 / clip.loopGain) : 0;
+  const clipFrames = clip.samples.length + repeats * (clip.loopFrames ?? 0);
+  return {
+    samples: new Int16Array(0),
+    filled: 0,
+    length: Math.floor(Math.min(clipFrames / speed, QUIET_DECAYS * decay * SAMPLE_RATE)),
+    clip,
+    step: Math.round(speed * (1 << PHASE_BITS)),
+    openness: Math.round((1 - Math.exp((-2 * Math.PI * cutoff) / SAMPLE_RATE)) * (1 << 12)),
+    decayFrames: decay * SAMPLE_RATE,
+    dulled: 0,
+  };
+}
+
+/** Part of a clip as it goes on in time: silence before it, and its loop or silence after. */
+function excerpt({ samples, loopFrames, loopGain }, from, count) {
+  if (from >= 0 && from + count <= samples.length) return samples.subarray(from, from + count);
+  const part = new Int16Array(count);
+  for (let i = Math.max(0, -from); i < count;) {
+    const beyond = from + i - samples.length;
+    if (beyond >= 0 && !loopFrames) break;
+    const repeats = beyond < 0 ? 0 : Math.floor(beyond / loopFrames) + 1;
+    const gain = repeats ? loopGain ** repeats : 1;
+    let at = from + i - (repeats && repeats * loopFrames);
+    while (i < count && at < samples.length) part[i++] = samples[at++] * gain;
+  }
+  return part;
+}
+
+const levelAt = (wave, frame) =>
+  (WAVE_HEADROOM * Math.exp(-frame / wave.decayFrames) * (1 << LEVEL_BITS)) | 0;
+
+/** Resamples, dulls and damps the next stretch, in whole numbers with two spare bits. */
+function fillStretch(wave) {
+  const { samples, filled, step, openness } = wave;
+  const [first, second, third, fourth] = splineWeights();
+  const position = (filled * step) / (1 << PHASE_BITS);
+  const reach = Math.ceil((STRETCH_FRAMES * step) / (1 << PHASE_BITS)) + 4;
+  const source = excerpt(wave.clip, Math.floor(position) - 1, reach);
+  const end = filled + STRETCH_FRAMES;
+
+  let level = levelAt(wave, filled);
+  const slope = ((levelAt(wave, end) - level) / STRETCH_FRAMES) | 0;
+  let phase = (filled * step) & PHASE_MASK;
+  let { dulled } = wave;
+  for (let i = filled, at = 0; i < end; i++) {
+    const point = phase >> (PHASE_BITS - TABLE_BITS);
+    const sample =
+      source[at] * first[point] +
+      source[at + 1] * second[point] +
+      source[at + 2] * third[point] +
+      source[at + 3] * fourth[point];
+    dulled += (((sample >> 12) - dulled) * openness + (1 << 11)) >> 12;
+    samples[i] = (dulled * (level >> (LEVEL_BITS - 13)) + (1 << 14)) >> 15;
+    level += slope;
+    phase += step;
+    at += phase >> PHASE_BITS;
+    phase &= PHASE_MASK;
+  }
+  wave.dulled = dulled;
+  wave.filled = end;
+}
+
+/** Works a wave out to `frames`, leaving room for the `expected` frames that may follow. */
+export function fillWave(wave, frames, expected) {
+  if (frames > wave.samples.length) {
+    const longer = new Int16Array(Math.ceil(expected / STRETCH_FRAMES) * STRETCH_FRAMES);
+    longer.set(wave.samples);
+    wave.samples = longer;
+  }
+  while (wave.filled < frames) fillStretch(wave);
+}
