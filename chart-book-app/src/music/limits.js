@@ -11,6 +11,7 @@ export const LIMITS = {
   takeSeconds: 60 * 60,
   songBackupBytes: 32 * MEGABYTE,
   recordingUploadBytes: 400 * MEGABYTE,
+  bookFileBytes: 200 * MEGABYTE,
   titleLength: 100,
   playlistNameLength: 60,
 };

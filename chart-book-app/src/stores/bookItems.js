@@ -22,6 +22,7 @@ import { edited, stampAfter } from '../utils/timestamps.js';
  * @property {Object<string, string>} pinnedKeys By song id.
  * @property {number} position Playlists are listed by this, smallest first.
  * @property {string} updatedAt
+ * @property {string} editedAt Moved only when the user changes its name, songs or keys.
  * @property {boolean} deleted
  */
 
@@ -30,13 +31,16 @@ export function newEntry(id) {
   return { id, createdAt: now, updatedAt: now, deleted: false };
 }
 
+/** As `edited`, for a change to what the item is: a song's chart, or a playlist's contents. */
+export function rewritten(item, changes) {
+  const next = edited(item, changes);
+  return { ...next, editedAt: next.updatedAt };
+}
+
 /** The storage change that gives a song this record, whether the song is new or stored. */
 export const recordChange = (id, record) => [
   id,
-  (stored = newEntry(id)) => {
-    const entry = edited(stored, { record, deleted: false });
-    return { ...entry, editedAt: entry.updatedAt };
-  },
+  (stored = newEntry(id)) => rewritten(stored, { record, deleted: false }),
 ];
 
 /** The entry with some settings changed. A field set to undefined goes back to its default. */
@@ -51,7 +55,7 @@ export function withSettings(entry, values) {
 export const newPlaylistChange = (id, name, songIds, pinnedKeys = {}) => [
   id,
   () =>
-    edited({
+    rewritten({
       id,
       name,
       songIds: [...new Set(songIds)],

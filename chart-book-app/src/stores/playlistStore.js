@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { edited } from '../utils/timestamps.js';
-import { newPlaylistChange, tombstone, withItems, withoutSongs } from './bookItems.js';
+import { newPlaylistChange, rewritten, tombstone, withItems, withoutSongs } from './bookItems.js';
 import { createSaver } from './saving.js';
 
 const playlistChange = (id, update) => [
@@ -18,7 +18,8 @@ function moved(ids, id, place) {
 export function createPlaylistStore({ storage, newId }, { notices }) {
   const save = createSaver(storage, notices);
   const change = (id, update) => save({ playlists: [playlistChange(id, update)] });
-  const edit = (id, fieldsFrom) => change(id, (playlist) => edited(playlist, fieldsFrom(playlist)));
+  const edit = (id, fieldsFrom) =>
+    change(id, (playlist) => rewritten(playlist, fieldsFrom(playlist)));
 
   const store = createStore((_set, get) => ({
     /** @type {Map<string, import('./bookItems.js').Playlist>} Deleted ones too. */
@@ -51,7 +52,7 @@ export function createPlaylistStore({ storage, newId }, { notices }) {
     addSongs: (id, added) =>
       edit(id, ({ songIds }) => ({ songIds: [...new Set([...songIds, ...added])] })),
 
-    removeSong: (id, songId) => change(id, (playlist) => withoutSongs(playlist, new Set([songId]))),
+    removeSong: (id, songId) => edit(id, (playlist) => withoutSongs(playlist, new Set([songId]))),
 
     moveSong: (id, songId, place) =>
       edit(id, ({ songIds }) => ({ songIds: moved(songIds, songId, place) })),

@@ -27,6 +27,7 @@ const DEFAULTS = {
     headphonesAdvised: false,
     takeOffsetMs: 0,
     backUpRecordings: false,
+    backupAccount: null,
     lastBackupAt: null,
     acknowledgedDamage: [],
   },
