@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { colors, space } from '../../constants/look.js';
+import { styleById } from '../../music/band/styles.js';
+import { usePlayer } from '../../stores/hooks.js';
+import Words from '../common/Words.js';
+
+function describePlace(t, bar, repeats, isShort) {
+  if (!bar) return t('player.times', { count: repeats });
+  if (bar.isCountIn) return t('player.countingIn');
+  const pass = bar.pass + 1;
+  return t(isShort ? 'player.passShort' : 'player.pass', {
+    pass,
+    repeats: Math.max(pass, repeats),
+  });
+}
+
+/** The style, the tempo and the pass. A tap here is a larger target for the arrow beside it. */
+export default function TransportWords({ open: { id, settings }, isNarrow, onPress }) {
+  const { t } = useTranslation();
+  const bar = usePlayer((state) => (state.ownerId === id ? state.bar : null));
+  const isShort = isNarrow && Boolean(bar);
+  const place = describePlace(t, bar, settings.repeats, isShort);
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.words}>
+      <Words look="strong" numberOfLines={1}>
+        {styleById(settings.styleId).name}
+      </Words>
+      <Words look="secondary" numberOfLines={1} style={styles.detail}>
+        <Words color={colors.teal} style={[styles.detail, styles.tempo]}>
+          {bar?.tempo ?? settings.tempo}
+        </Words>
+        {t(isShort ? 'player.afterTempoShort' : 'player.afterTempo', { place })}
+      </Words>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2, marginLeft: space.xs },
+  detail: { fontSize: 13, fontVariant: ['tabular-nums'] },
+  tempo: { fontWeight: 'bold' },
+});

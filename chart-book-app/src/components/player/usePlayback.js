@@ -1,0 +1,41 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { usePlayer, useStores } from '../../stores/hooks.js';
+
+/** The player's status as `ownerId` sees it: stopped, while something else has the band. */
+export const usePlayerStatus = (ownerId) =>
+  usePlayer((state) => (state.ownerId === ownerId ? state.status : 'stopped'));
+
+export function useStopOnLeave(ownerId) {
+  const { player } = useStores();
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (player.getState().ownerId === ownerId) player.getState().stop();
+      },
+      [player, ownerId]
+    )
+  );
+}
+
+/** Has the band follow the open song's key and settings as they change. */
+export function useLiveSettings({ id, song, settings, soundingKey }) {
+  const { player } = useStores();
+  useEffect(() => {
+    const { ownerId, update } = player.getState();
+    if (ownerId === id) update({ song, settings, key: soundingKey });
+  }, [player, id, song, settings, soundingKey]);
+}
+
+/** Keeps the samples and the first notes ready whenever the band is waiting to play. */
+export function usePreload(open, fromMeasure) {
+  const preload = usePlayer((state) => state.preload);
+  const isStopped = usePlayer((state) => state.status === 'stopped');
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isStopped || !isFocused) return;
+    const loading = new AbortController();
+    preload(open, fromMeasure, loading.signal);
+    return () => loading.abort();
+  }, [preload, open, fromMeasure, isStopped, isFocused]);
+}
