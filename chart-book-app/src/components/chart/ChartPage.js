@@ -12,6 +12,7 @@ import MeasureTarget from './MeasureTarget.js';
 import RowEngraving from './RowEngraving.js';
 import SectionTargets from './SectionTargets.js';
 import SelectionTile from './SelectionTile.js';
+import { spanHolds } from './spans.js';
 import { useChartScroll } from './useChartScroll.js';
 import { useHeardCell } from './useHeardCell.js';
 import { useLoopDrag } from './useLoopDrag.js';
@@ -73,7 +74,6 @@ export default function ChartPage({
     const measure = song.measures[cell.index];
     if (!measure)
       return <AddMeasureCell key="add" cell={cell} color={inks.faintInk} onPress={onAddMeasure} />;
-    const isSelected = cell.index >= selection?.startMeasure && cell.index <= selection.endMeasure;
     return (
       <MeasureTarget
         key={cell.index}
@@ -81,7 +81,7 @@ export default function ChartPage({
         measure={measure}
         numbersKey={numbers ? song.key : undefined}
         ownerId={ownerId}
-        isSelected={isSelected}
+        isSelected={spanHolds(selection, cell.index)}
         drag={cell === selectedCell ? fromTapped : null}
         onPress={onPressMeasure}
         t={t}

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chartInks } from '../../constants/look.js';
 import { usePreferences } from '../../stores/hooks.js';
@@ -17,7 +17,7 @@ import ChartPage from './ChartPage.js';
  * @param {() => void} [props.onAddMeasure] Adds a + after the last bar, and keeps the size steady.
  * @param {object} [props.ref] Gets `turnPage(direction)`.
  */
-export default function ChartView(props) {
+export default memo(function ChartView(props) {
   const inks = usePreferences((state) => (state.paperChart ? chartInks.paper : chartInks.dark));
   const frame = useRef(null);
   const [width, setWidth] = useState(0);
@@ -43,7 +43,7 @@ export default function ChartView(props) {
       {width > 0 && <ChartPage {...props} inks={inks} width={width} height={height} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },

@@ -1,3 +1,5 @@
+import { spanHolds } from './spans.js';
+
 /** The style that puts a view on a box of the layout. */
 export const onBox = ({ x, y, width, height }) => ({
   position: 'absolute',
@@ -10,9 +12,7 @@ export const onBox = ({ x, y, width, height }) => ({
 /** The box around those of a row's cells that lie in a span of measures, or null. */
 export function boxAround(cells, span) {
   'worklet';
-  const inside = span
-    ? cells.filter(({ index }) => index >= span.startMeasure && index <= span.endMeasure)
-    : [];
+  const inside = cells.filter(({ index }) => spanHolds(span, index));
   if (!inside.length) return null;
   const { x, y, height } = inside[0];
   const last = inside[inside.length - 1];

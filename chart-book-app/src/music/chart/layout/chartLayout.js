@@ -24,8 +24,8 @@ const FOOT = 8;
 const FITTING_STEPS = 24;
 
 /** The lengths that follow from the width of a column. `small` is the size of its words. */
-function pageOf(width, height, { measuresPerRow = 4, t }) {
-  const small = clamp(Math.min(width / 27, height / 30), { min: 13, max: 20 });
+function pageOf(width, height, { measuresPerRow = 4, wordSize, t }) {
+  const small = wordSize ?? clamp(Math.min(width / 27, height / 30), { min: 13, max: 20 });
   const gutter = Math.round(small * 1.45);
   const staffWidth = Math.floor(width - gutter - small * 0.7);
   const columnWidth = staffWidth / measuresPerRow;
@@ -111,7 +111,8 @@ function place({ columns, page, spacing }) {
  * Lays a chart out for a screen or a sheet of paper. It is as large as fits in `height`, in two
  * columns where that makes it clearly larger. One that cannot fit runs on at an easy size.
  * @param {object} options `width`, `height`, `measuresPerRow`, `spelling`, `numbers`, the
- *   translator `t`, and `fit`: 'columns', 'page' for one column only, or 'none' for a steady size.
+ *   translator `t`, a `wordSize` if it is not to follow the width, and `fit`: 'columns', 'page'
+ *   for one column only, or 'none' for a steady size.
  * @returns {{rows: Row[], cells: object[], chordSize: number, height: number}}
  */
 export function layOutChart(song, options) {

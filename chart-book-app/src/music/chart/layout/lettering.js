@@ -22,6 +22,7 @@ const PLAIN_PUNCTUATION = {
   '”': '"',
   '–': '-',
   '—': '-',
+  '·': '-',
   '…': '...',
 };
 
@@ -71,7 +72,7 @@ export const joinLetterings = (parts) => ({
 /** Anybody's text on one line, with the punctuation that the hand font has. */
 export const plainLine = (text) =>
   text
-    .replace(/[‘’“”–—…]/g, (mark) => PLAIN_PUNCTUATION[mark])
+    .replace(/[‘’“”–—·…]/g, (mark) => PLAIN_PUNCTUATION[mark])
     .replace(/[\0-\x20\s]+/g, ' ')
     .trim();
 
