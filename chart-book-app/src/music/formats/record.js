@@ -1,9 +1,10 @@
+import { nearestStyle, styleById } from '../band/styles.js';
 import { meterOf } from '../chart/meter.js';
 import { attempt, refuse } from './failures.js';
 import { readRecordBars } from './recordBarReader.js';
 import { writeRecordBars } from './recordBarWriter.js';
 import { quoteIfNeeded, unquote } from './recordText.js';
-import { readKey } from './tokens.js';
+import { USUAL_REPEATS, readKey } from './tokens.js';
 
 // Shedbook's own text form of a song, for storing and for sharing: see docs/record-format.md.
 
@@ -61,9 +62,13 @@ export function readFields(record) {
 
 function headerFrom(fields) {
   if (fields.version > VERSION) refuse('newerVersion');
-  const { title = '', composer = '', styleId = 'medium-swing', styleLabel = '' } = fields;
+  const { title = '', composer = '', styleId: style = '' } = fields;
   const timeSig = fields.timeSig || '4/4';
   if (!meterOf(timeSig)) refuse('badMeter', { found: timeSig });
+  // People type a style's name, not its id.
+  const isId = /^[a-z\d]+(-[a-z\d]+)+$/.test(style) || styleById(style).id === style;
+  const styleLabel = fields.styleLabel ?? (isId ? '' : style);
+  const styleId = isId ? style : nearestStyle({ playbackStyle: '', label: style || styleLabel, timeSig }).id;
   return {
     title,
     composer,
@@ -71,8 +76,8 @@ function headerFrom(fields) {
     styleLabel,
     key: readKey(fields.key || 'C'),
     timeSig,
-    tempo: parseInt(fields.tempo || 120, 10),
-    repeats: parseInt(fields.repeats || 3, 10),
+    tempo: parseInt(fields.tempo || styleById(styleId).tempo, 10),
+    repeats: parseInt(fields.repeats || USUAL_REPEATS, 10),
   };
 }
 

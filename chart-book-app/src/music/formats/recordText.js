@@ -1,11 +1,12 @@
 // Text that would not survive as it stands is written as a JSON string.
 
-const UNSEEN = /[\u007f-\u00a0\u2028\u2029\ufeff]/g;
-const NEEDS_QUOTES = /^[\s"]|\s$|[\0-\x1f\u007f-\u00a0\u2028\u2029\ufeff\ud800-\udfff]/u;
+// Besides what JSON escapes: characters that mail drops, and what would be taken for a chart's link.
+const FRAGILE = /[\u007f-\u00a0\u2028\u2029\ufeff]|(?<=(?:irealb|book):)\//gi;
+const NEEDS_QUOTES = /^[\s"]|\s$|[\0-\x1f\u007f-\u00a0\u2028\u2029\ufeff\ud800-\udfff]|:\/\//u;
 
 const escapeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-export const quote = (text) => JSON.stringify(text).replace(UNSEEN, escapeUnit);
+export const quote = (text) => JSON.stringify(text).replace(FRAGILE, escapeUnit);
 
 export const quoteIfNeeded = (text) => (NEEDS_QUOTES.test(text) ? quote(text) : text);
 

@@ -31,3 +31,8 @@ export function readKey(text) {
   if (!letter) return text;
   return letter + accidental.replace('♭', 'b').replace('♯', '#') + (minor ? '-' : '');
 }
+
+export const KEY_NAME = /^[A-G][b#]?-?$/;
+
+/** For a chart that does not say how many times it is played. */
+export const USUAL_REPEATS = 3;

@@ -1,0 +1,34 @@
+import { findInPackedLink, findInPlainLink } from './forumLink.js';
+import { linkBody } from './linkBody.js';
+import { findInRecords } from './recordList.js';
+
+/**
+ * @typedef {{read: Function} | {playlist: string}} Found A song that is yet to be read, or the end
+ *   of a run of songs with its name, which is empty unless the run is a playlist.
+ */
+
+const FINDERS = { irealb: findInPackedLink, irealbook: findInPlainLink, shedbook: findInRecords };
+const LONGEST_LEAD = 1000;
+
+function leadOf(text, from, to) {
+  const before = text.slice(Math.max(from, to - LONGEST_LEAD), to);
+  return before.slice(before.lastIndexOf('\n') + 1);
+}
+
+/** @returns {Iterable<Found>} Everything in a text: its links, and the records between them. */
+export function* findCharts(text) {
+  const scheme = /(irealb|irealbook|shedbook):\/\//gi;
+  let link = scheme.exec(text);
+  let from = 0;
+  yield* findInRecords(text.slice(0, link?.index));
+  while (link) {
+    const find = FINDERS[link[1].toLowerCase()];
+    const lead = leadOf(text, from, scheme.lastIndex);
+    from = scheme.lastIndex;
+    link = scheme.exec(text);
+    const rest = text.slice(from, link?.index);
+    yield* find(linkBody(lead, rest));
+    yield { playlist: '' };
+    yield* findInRecords(rest.slice(rest.search(/[\r\n]|$/)));
+  }
+}

@@ -1,0 +1,89 @@
+import { decodeXML } from 'entities/decode';
+
+/** Stands where the lines of a wrapped link were joined. It is no character, so no text has it. */
+export const JOIN = '\uffff';
+
+export const withoutJoins = (text) => text.replaceAll(JOIN, '');
+
+const upTo = (text, end) => (end < 0 ? text : text.slice(0, end));
+
+const ONE_CHARACTER_ESCAPED = /%[0-7][\da-f]|%[c-f][\da-f](?:%[89ab][\da-f]){1,3}/gi;
+
+function decodeOr(text, otherwise) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return otherwise();
+  }
+}
+
+/** Keeps a `%` that starts no valid escape, so that one damaged song does not cost the playlist. */
+const unescapeLink = (text) =>
+  decodeOr(text, () => text.replace(ONE_CHARACTER_ESCAPED, (one) => decodeOr(one, () => one)));
+
+const LINK_PIECE = /%[\da-f]{2}|=\d+=/i;
+const UNFINISHED = /%[\da-f]?$|\d(=|%3D)$/i;
+
+/**
+ * An escaped link holds no spaces. So its pieces are the words that follow it, for as long as they
+ * hold escapes or follow a line that was filled to the margin.
+ */
+function joinEscapedPieces(text, startColumn) {
+  const pieces = [];
+  let margin = Infinity;
+  let isFull = false;
+  for (const [, gap, piece] of text.replace(/<w?br ?\/?>/gi, '\n').matchAll(/(^|\s[\s>]*)(\S*)/g)) {
+    const isWrapped = isFull && piece.length <= margin && !/\n[^]*\n/.test(gap);
+    const looksLikeLink = LINK_PIECE.test(piece) && !piece.includes('://');
+    const isAwaited = pieces.length === 0 || UNFINISHED.test(pieces.at(-1).slice(-4));
+    if (!isAwaited && !isWrapped && !looksLikeLink) break;
+    isFull = piece.length >= margin;
+    margin = piece.length + (pieces.length === 0 ? startColumn : 0);
+    pieces.push(piece);
+  }
+  return pieces.join('');
+}
+
+/** In a link that escapes its brackets, a bare one is markup. A sentence may end with it too. */
+function withoutWhatFollows(link) {
+  const bare = /%(5B|5D|7B|7C)/i.test(link) ? upTo(link, link.search(/[[\]<>"]/)) : link;
+  return bare.slice(0, -8) + bare.slice(-8).replace(/[,;]$|(?<=%[\da-f]{2}|[=Z])[.!?]+$/i, '');
+}
+
+/** A link with bare spaces runs to a blank line, less any greeting under a link of one line. */
+function joinPlainLines(text, quoteMarks) {
+  const [first, ...others] = upTo(text, text.search(/\n[ \t>]*\r?\n/)).split(/\r\n?|\n/);
+  const isWrapped = /[^=]==?$/.test(first.slice(-3)) || others.some((line) => /[=|\]}]|Z *$/.test(line));
+  const unquoted = (line) => (line.startsWith(quoteMarks) ? line.slice(quoteMarks.length) : line);
+  return isWrapped ? [first, ...others.map(unquoted)].join(JOIN) : first;
+}
+
+function unwrap(lead, text) {
+  const [quoteMarks = ''] = /^(?: ?>)+ ?/.exec(lead) ?? [];
+  const firstWords = text.slice(0, 2000).replace(/[\r\n][\s>]*/g, '').split(' ', 3);
+  return firstWords.join('').includes('%20')
+    ? withoutWhatFollows(joinEscapedPieces(text, lead.slice(quoteMarks.length).trimStart().length))
+    : joinPlainLines(text, quoteMarks);
+}
+
+const CLOSING_TAG = /\[\/(?:url|code|quote|html)\]|<\/(?:a|p|div|span|li|td|pre|code|body)>/i;
+const CLOSERS = { '(': ')', '<': '>', '[': ']', '=': ']', "'": "'", '“': '”', '`': '`' };
+
+function withoutCloser(link, opener) {
+  const end = opener in CLOSERS ? link.lastIndexOf(CLOSERS[opener]) : -1;
+  return /[=%|]/.test(link.slice(end + 1)) ? link : upTo(link, end);
+}
+
+/**
+ * A link's own text, unescaped, out of whatever mail or a forum has put around and inside it.
+ * @param {string} lead Its line, up to and including the scheme.
+ * @param {string} rest Everything after the scheme, up to the next link.
+ */
+export function linkBody(lead, rest) {
+  const [, attribute, opener] = /(href=)?(\W?)[a-z]+:\/\/$/i.exec(lead.slice(-24));
+  if (opener === '"' || (attribute && opener === "'")) {
+    const end = opener === '"' ? rest.indexOf('"') : rest.search(/'(>|\s\w+=['"])/);
+    return unescapeLink(unwrap(lead, decodeXML(upTo(rest, end))));
+  }
+  return unescapeLink(withoutCloser(unwrap(lead, upTo(rest, rest.search(CLOSING_TAG))), opener));
+}
