@@ -6,6 +6,6 @@
 export function impliedBeat(place, count, { upper, pulses, isCompound }) {
   const beats = isCompound && count <= pulses ? pulses : upper;
   if (count > beats) return 1 + (place * upper) / count;
-  const start = place * Math.floor(beats / count) + Math.min(place, count % beats);
+  const start = place * Math.floor(beats / count) + Math.min(place, beats % count);
   return 1 + (start * upper) / beats;
 }
