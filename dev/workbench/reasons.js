@@ -1,0 +1,6 @@
+import { createTranslator } from '../../chart-book-app/src/utils/translator.js';
+
+const { t } = createTranslator();
+
+/** A failure in the words that the app shows. */
+export const reasonOf = (failure) => t(`importing.reasons.${failure.code}`, failure);
