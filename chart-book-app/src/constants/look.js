@@ -26,7 +26,7 @@ export const colors = {
 /** The mixer's colour for each family of sounds. */
 export const familyColors = { keys: '#50e3c2', guitar: '#f5a623', bass: '#d466ec', kit: '#7ed321' };
 
-/** The chart on the dark page, on light paper, and in print. */
+/** The chart on the dark page and on light paper. */
 export const chartInks = {
   dark: {
     ground: colors.page,
@@ -49,14 +49,6 @@ export const chartInks = {
     loop: '#e4d5fb',
     sounding: colors.teal,
     onSounding: '#14120e',
-  },
-  print: {
-    ground: '#ffffff',
-    ink: '#000000',
-    faintInk: '#000000',
-    note: '#000000',
-    section: '#000000',
-    onSection: '#ffffff',
   },
 };
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createClipboardService } from './ClipboardService.js';
+import { createHapticsService } from './HapticsService.js';
 import { createKeepAwakeService } from './KeepAwakeService.js';
 import { createNetworkService } from './NetworkService.js';
 import { createServerServices } from './serverServices.js';
@@ -11,6 +12,7 @@ export function createCommonServices({ keyValue, ...platform }) {
     ...platform,
     ...createServerServices(platform),
     clipboard: createClipboardService(),
+    haptics: createHapticsService(),
     keepAwake: createKeepAwakeService(),
     network: createNetworkService(),
     newId: randomUUID,

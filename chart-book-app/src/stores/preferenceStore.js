@@ -21,6 +21,7 @@ const DEFAULTS = {
   [DEVICE_PREFERENCES]: {
     sortBy: 'title',
     recentSongIds: [],
+    hearsEnteredChords: true,
     showDiagrams: false,
     showScales: false,
     paperSize: null,

@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { withUnlockedStyle } from '../music/band/styleChoice.js';
 import { findExercise } from '../music/chart/exercises.js';
 import { settingsFor, soundingKeyOf } from '../music/chart/songSettings.js';
 import { readRecord } from '../music/formats/record.js';
@@ -32,12 +34,13 @@ export function useOpenSong(id, playlistId) {
   const changeSettings = useSongs((state) => state.changeSettings);
   const pinnedKey = usePlaylists((state) => state.entries.get(playlistId)?.pinnedKeys?.[id]);
   const instrument = usePreferences((state) => state.globalTranspose);
+  const unlockedAddons = usePreferences(useShallow((state) => state.unlockedAddons));
 
   const song = useMemo(() => record && readRecord(record).song, [record]);
 
   return useMemo(() => {
     if (!song) return null;
-    const settings = settingsFor(song, JSON.parse(changes));
+    const settings = withUnlockedStyle(settingsFor(song, JSON.parse(changes)), unlockedAddons);
     const soundingKey = soundingKeyOf(song, settings, pinnedKey);
     return {
       id,
@@ -49,5 +52,5 @@ export function useOpenSong(id, playlistId) {
       displayKey: displayedKey(soundingKey, { instrument, capo: settings.capo }),
       changeSettings: (values) => changeSettings(id, values),
     };
-  }, [id, song, changes, exercise, pinnedKey, instrument, changeSettings]);
+  }, [id, song, changes, exercise, pinnedKey, instrument, unlockedAddons, changeSettings]);
 }

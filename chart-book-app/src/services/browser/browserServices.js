@@ -1,7 +1,7 @@
 import { createCommonServices } from '../commonServices.js';
 import { createDocumentService } from './DocumentService.js';
 import { createFileService } from './FileService.js';
-import { createHapticsService } from './HapticsService.js';
+import { createFontService } from './FontService.js';
 import { createIncomingService } from './IncomingService.js';
 import { createKeyPressService } from './KeyPressService.js';
 import { createKeyValueService } from './KeyValueService.js';
@@ -20,7 +20,7 @@ export function createBrowserServices() {
     hasAddressBar: true,
     documents: createDocumentService(),
     files: createFileService(),
-    haptics: createHapticsService(),
+    fonts: createFontService(),
     incoming: createIncomingService(),
     keyPresses: createKeyPressService(),
     keyValue: createKeyValueService(),
