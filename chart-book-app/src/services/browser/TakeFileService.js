@@ -1,5 +1,6 @@
-import { createStore, del, promisifyRequest, set } from 'idb-keyval';
-import { createTakeFiles, takeFileName } from '../takeFiles.js';
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { takeFileName } from '../takes/shelf.js';
+import { createTakeFiles } from '../takes/takeFiles.js';
 
 const NAME = 'shedbook-takes';
 
@@ -18,13 +19,14 @@ async function namesIn(parts) {
 /**
  * A file is a run of Blobs in IndexedDB, keyed by its name and their offsets. The private file
  * system would lose a take with its tab, since it keeps nothing until a file is closed.
- * @returns {import('../takeFiles.js').Shelf}
+ * @returns {import('../takes/shelf.js').Shelf}
  */
 function createShelf() {
   const store = createStore(NAME, 'parts');
 
   return {
     names: () => store('readonly', namesIn),
+    has: async (name) => Boolean(await get([name, 0], store)),
     async open(name) {
       const parts = await store('readonly', (all) => promisifyRequest(all.getAll(partsOf(name))));
       if (!parts.length) return null;

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { createTakeFiles, takeFileName } from '../takeFiles.js';
+import { takeFileName } from '../takes/shelf.js';
+import { createTakeFiles } from '../takes/takeFiles.js';
 
 function takesFolder() {
   const folder = new Directory(Paths.document, 'takes');
@@ -19,7 +20,7 @@ function at(file, offset, work) {
   }
 }
 
-/** @returns {import('../takeFiles.js').Shelf} */
+/** @returns {import('../takes/shelf.js').Shelf} */
 function createShelf() {
   const busy = new Set();
 
@@ -28,6 +29,7 @@ function createShelf() {
       takesFolder()
         .list()
         .map(({ name }) => name),
+    has: async (name) => fileNamed(name).exists,
     async open(name) {
       const file = fileNamed(name);
       if (!file.exists) return null;
@@ -44,6 +46,10 @@ function createShelf() {
     async remove(name) {
       const file = fileNamed(name);
       if (file.exists) file.delete();
+    },
+    async collect(recorderFile, name) {
+      const file = new File(Paths.document, recorderFile);
+      if (file.exists) await file.move(fileNamed(name));
     },
     async unlessBusy(id, work) {
       if (busy.has(id)) return undefined;
