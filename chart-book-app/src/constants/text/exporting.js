@@ -1,1 +1,48 @@
-export default {};
+export default {
+  title: 'Export',
+  format: 'Format',
+  formats: {
+    print: {
+      name: 'Print',
+      detail: 'On paper',
+      action_one: 'Print chart',
+      action_other: 'Print charts',
+    },
+    pdf: { name: 'PDF', detail: 'To read', action: 'Export PDF' },
+    musicXml: { name: 'MusicXML', detail: 'To edit', action: 'Export MusicXML' },
+    wav: { name: 'WAV', detail: 'Full quality', action: 'Export WAV' },
+    aac: { name: 'AAC', detail: 'Small file', action: 'Export AAC' },
+    midi: { name: 'MIDI', detail: 'The notes', action: 'Export MIDI' },
+  },
+  part: { label: 'Part', C: 'Concert', Bb: 'B♭', Eb: 'E♭', F: 'F', G: 'G' },
+  partFileName: '{{title}} ({{part}})',
+  paper: { label: 'Paper', a4: 'A4', letter: 'Letter' },
+  pdfInBrowser: 'This opens the browser’s print dialog. Choose “Save as PDF” there.',
+  book_one: 'One book: a contents page and {{count}} song.',
+  book_other:
+    'One book: the contents and {{count, number}} songs, each in its key for this playlist.',
+  onlyLoop: 'Only the loop',
+  loopBars: 'Bars {{first}}–{{last}}',
+  facts: {
+    band: 'Band',
+    bandValue: '{{style}} in {{key}}',
+    tempo: 'Tempo',
+    tempoValue_one: '{{tempo}} BPM, once through',
+    tempoValue_other: '{{tempo}} BPM, {{count}} times',
+    practice: 'Practice',
+    risingTempo: 'Tempo rises',
+    changingKey: 'Key changes',
+    length: 'Length',
+    lengthAndSize: '{{length}} · about {{megabytes, number(maximumSignificantDigits: 2)}} MB',
+  },
+  refusal: {
+    noSongs: 'This playlist has no songs to export.',
+    noChords: 'There are no chords to export. Add some in the editor first.',
+    tooLong:
+      'An audio export can last up to 2 hours. Lower the repeats or raise the tempo in the player.',
+  },
+  progress: 'Export progress',
+  working: 'Exporting… {{percent}}%',
+  cancel: 'Cancel export',
+  failed: 'The export could not be finished. The device may be out of space.',
+};

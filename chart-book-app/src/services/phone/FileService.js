@@ -47,11 +47,11 @@ export async function writeToCache({ name, extension, chunks, signal }) {
   }
 }
 
+export const shareFile = (file, mimeType) =>
+  shareAsync(file.uri, { mimeType, dialogTitle: file.name });
+
 export function createFileService() {
   return {
-    async deliver({ mimeType, ...contents }) {
-      const file = await writeToCache(contents);
-      await shareAsync(file.uri, { mimeType, dialogTitle: file.name });
-    },
+    deliver: async ({ mimeType, ...contents }) => shareFile(await writeToCache(contents), mimeType),
   };
 }

@@ -1,0 +1,32 @@
+import { styleById } from '../../music/band/styles.js';
+import { MEGABYTE } from '../../music/limits.js';
+import { printedKey } from '../../music/theory/keys.js';
+import { AUDIO_FORMATS } from '../../services/exporting/audioExport.js';
+import { playedSeconds } from '../../services/exporting/exporters.js';
+import { clockTime } from '../../utils/clockTime.js';
+
+export function lengthRow(format, seconds, t) {
+  const length = clockTime(seconds);
+  const audio = AUDIO_FORMATS[format];
+  const megabytes = audio && (seconds * audio.bytesPerSecond) / MEGABYTE;
+  return [
+    t('exporting.facts.length'),
+    audio ? t('exporting.facts.lengthAndSize', { length, megabytes }) : length,
+  ];
+}
+
+/** Everything that the player's settings will do to the file, so that none of it is a surprise. */
+export function bandRows(format, item, t) {
+  const { styleId, tempo, repeats, practice } = item.settings;
+  const practised = [
+    practice.tempoStep > 0 && t('exporting.facts.risingTempo'),
+    practice.keyMode !== 'off' && t('exporting.facts.changingKey'),
+  ];
+  const band = { style: styleById(styleId).name, key: printedKey(item.soundingKey) };
+  return [
+    [t('exporting.facts.band'), t('exporting.facts.bandValue', band)],
+    [t('exporting.facts.tempo'), t('exporting.facts.tempoValue', { tempo, count: repeats })],
+    [t('exporting.facts.practice'), practised.filter(Boolean).join(' · ')],
+    lengthRow(format, playedSeconds(item), t),
+  ];
+}
