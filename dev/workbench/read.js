@@ -24,7 +24,7 @@ function describeSong(written, { repeats, chosenKey }) {
     chords: chords.map((chord) => ({ symbol: chordText(chord), beat: chord.beat })),
   }));
   const passes = Array.from({ length: repeats }, (_, pass) =>
-    playOrder(song, { isLastPass: pass === repeats - 1 })
+    playOrder(song, { isLastPass: pass === repeats - 1, stopsAtEnd: false })
   );
   return {
     title,

@@ -22,7 +22,7 @@ function endingAfterJump(measures, repeat, { to }) {
  * Only the last pass takes an outro coda and obeys END. A loop is played straight through.
  * An order longer than the limit is cut one measure past it, so that callers can tell.
  */
-export function playOrder({ measures }, { isLastPass = true, loop } = {}) {
+export function playOrder({ measures }, { isLastPass = true, stopsAtEnd = isLastPass, loop } = {}) {
   if (loop && loop.startMeasure < measures.length) return loopOrder(measures, loop);
 
   const { byEnd, byEnding } = findRepeats(measures);
@@ -79,6 +79,6 @@ export function playOrder({ measures }, { isLastPass = true, loop } = {}) {
   const tail = order.indexOf(landing);
   const played =
     leave >= 0 && tail > leave ? [...order.slice(0, leave + 1), ...order.slice(tail)] : order;
-  const end = played.findLastIndex((at) => measures[at].end);
+  const end = !stopsAtEnd ? -1 : played.findLastIndex((at) => measures[at].end);
   return end < 0 ? played : played.slice(0, end + 1);
 }

@@ -31,3 +31,5 @@ export function attempt(read, title) {
     return { failure: title ? { ...error.failure, title } : error.failure };
   }
 }
+
+export const failureText = (failure, t) => t(`importing.reasons.${failure.code}`, failure);

@@ -1,7 +1,7 @@
+import { impliedBeat } from '../chart/impliedBeat.js';
 import { meterOf } from '../chart/meter.js';
 import { LIMITS } from '../limits.js';
 import { refuse } from './failures.js';
-import { impliedBeat } from './recordBeats.js';
 import { CHORD_WORD, readSlotWord } from './recordChords.js';
 import { unquote } from './recordText.js';
 import { JUMP_WORDS, TIME_SIG_OF_TOKEN, jumpOf } from './tokens.js';

@@ -1,6 +1,6 @@
+import { impliedBeat } from '../chart/impliedBeat.js';
 import { meterOf, timeSigsOf } from '../chart/meter.js';
 import { isFreeText } from '../theory/qualities.js';
-import { impliedBeat } from './recordBeats.js';
 import { quote, quoteIfNeeded } from './recordText.js';
 import { jumpWords, meterToken } from './tokens.js';
 
