@@ -15,13 +15,14 @@ const repeatFrom = (start) => ({ start, ends: [], endings: [] });
 export function findRepeats(measures) {
   const byEnd = [];
   const byEnding = [];
-  let open = repeatFrom(0);
   const withEndings = [];
+  let open = repeatFrom(0);
   measures.forEach(({ repeatStart, repeatEnd, repeatCount, ending }, index) => {
-    // A later ending may lie far down the page, or open a repeat of its own.
+    // A later ending may lie far down the page, or inside a repeat of its own.
     const earlier = ending > 1 && withEndings.findLast(({ endings }) => endings.length === ending);
     if (repeatStart) open = repeatFrom(index);
-    else if (earlier) open = earlier;
+    else if (earlier && !measures[open.start].repeatStart) open = earlier;
+    else if (ending === 1 && open.ends.length > 0) open = repeatFrom(open.ends.at(-1) + 1);
     if (ending) {
       const owner = earlier || open;
       if (owner.endings.length === 0) withEndings.push(owner);
@@ -42,7 +43,8 @@ export function findRepeats(measures) {
 const endingsInTurn = ({ ends, endings }) =>
   Math.max(2, Math.min(ends.length + 1, endings.length - 1));
 
-export const passesOf = (repeat) => Math.max(repeat.count ?? 2, endingsInTurn(repeat));
+export const passesOf = (repeat) =>
+  Math.max(repeat.count ?? 2, repeat.endings.length > 0 ? endingsInTurn(repeat) : 1);
 
 /** Passes beyond the number of endings take the first. */
 export const endingOfPass = (repeat, pass) =>
