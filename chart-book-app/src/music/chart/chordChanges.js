@@ -18,7 +18,8 @@ function inContext(changes, homeKey) {
   const chords = changes.map(({ chord }) => chord);
   // The form goes round, so its last chord leads to its first.
   let next = chords.find(({ root }) => root !== chords.at(-1).root);
-  const keys = localKeys(next ? [...chords, next] : chords, homeKey);
+  const turnaround = chords.slice(-2);
+  const keys = localKeys(turnaround.concat(chords, next ?? []), homeKey).slice(turnaround.length);
   const placed = [];
   for (let at = changes.length - 1; at >= 0; at--) {
     if (chords[at + 1] && chords[at + 1].root !== chords[at].root) next = chords[at + 1];

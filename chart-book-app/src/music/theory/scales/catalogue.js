@@ -46,7 +46,7 @@ const names = (text) => text.split(/\s+/);
 export const FAMILY_SCALES = {
   major: names('ionian lydian majorPentatonic majorBlues bebopMajor'),
   minor: names('dorian aeolian minorPentatonic minorBlues melodicMinor harmonicMinor phrygian'),
-  dominant: names(`mixolydian bebopDominant dominantBlues lydianDominant halfWhole altered
+  dominant: names(`mixolydian bebopDominant lydianDominant halfWhole altered dominantBlues
     phrygianDominant wholeTone mixolydianFlat6`),
   suspended: names(`mixolydian suspendedPentatonic dorian ionian dorianFlat2 phrygian
     mixolydianFlat6`),

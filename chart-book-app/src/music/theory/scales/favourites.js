@@ -1,22 +1,13 @@
-import { toneSet } from '../chordTones.js';
 import { isMinorKey } from '../keys.js';
-import { pitchClass } from '../pitches.js';
-import {
-  chordToneSet,
-  familyOf,
-  hasInterval,
-  isDiatonic,
-  modeInKey,
-  rootMove,
-  stepInKey,
-} from './harmony.js';
+import { familyOf, hasInterval, isDiatonic, modeInKey, rootMove, stepInKey } from './harmony.js';
 
 // Steps above the tonic and moves of the root, in semitones.
 const [I, II, III, IV, V, VI, VII] = [0, 2, 4, 5, 7, 9, 11];
-const [UP_A_TONE, DOWN_A_FIFTH, DOWN_A_SEMITONE] = [2, 5, 11];
+const [UP_A_SEMITONE, UP_A_TONE, DOWN_A_FIFTH, DOWN_A_SEMITONE] = [1, 2, 5, 11];
 
 const TOWARD_MINOR = ['phrygianDominant', 'altered', 'halfWhole', 'mixolydianFlat6'];
 const TOWARD_MAJOR = ['mixolydian'];
+const BLUES_TONIC = ['mixolydian', 'lydianDominant', 'dominantBlues'];
 const SUBSTITUTE = ['lydianDominant'];
 
 const pointsAtMinor = ({ key, step }) =>
@@ -28,8 +19,8 @@ const landsOnMinor = ({ move, nextFamily }) =>
 function forPlainDominant(place) {
   const { key, step, move, nextFamily } = place;
   if (landsOnMinor(place)) return TOWARD_MINOR;
+  if (step === I) return BLUES_TONIC;
   if (move === DOWN_A_FIFTH) return isMinorKey(key) && step === II ? TOWARD_MINOR : TOWARD_MAJOR;
-  if (step === I) return TOWARD_MAJOR;
   const isBackDoor = move === UP_A_TONE && nextFamily === 'major';
   if (move === DOWN_A_SEMITONE || isBackDoor) return SUBSTITUTE;
   if (pointsAtMinor(place)) return TOWARD_MINOR;
@@ -56,12 +47,13 @@ function forMajor(place) {
   return place.mode ? ['mixolydian', 'lydian'] : ['lydian'];
 }
 
-/** A minor tonic takes its sixth from the next chord, where that has one and keeps to the key. */
-function forMinorTonic({ chord, key, next }) {
-  const nextHas = (step) => next && chordToneSet(next) & toneSet([step], pitchClass(chord.root));
+/** A minor tonic keeps to the key signature unless the harmony is modal. */
+function forMinorTonic({ chord, next, move, nextFamily }) {
   if (hasInterval(chord, '6M')) return ['melodicMinor'];
-  if (nextHas(8) && isDiatonic(next, key)) return ['aeolian'];
-  return nextHas(9) || hasInterval(chord, '7m') ? ['dorian'] : ['aeolian'];
+  const isVamp = !next || (move === UP_A_SEMITONE && nextFamily === 'minor');
+  const isModal = hasInterval(chord, '7m') && (isVamp || hasInterval(chord, '9M'));
+  const meetsMajorFour = move === DOWN_A_FIFTH && nextFamily === 'major';
+  return isModal || meetsMajorFour ? ['dorian'] : ['aeolian'];
 }
 
 function forMinor(place) {

@@ -26,7 +26,7 @@ export const stepInKey = (chord, key) => rootMove({ root: tonicOf(key) }, chord)
 
 const relativeMajor = (key) => pitchClass(tonicOf(key)) + (isMinorKey(key) ? 3 : 0);
 
-export const chordToneSet = ({ root, quality }) =>
+const chordToneSet = ({ root, quality }) =>
   toneSet(describeQuality(quality).semitones, pitchClass(root));
 
 export const isDiatonic = (chord, key) =>

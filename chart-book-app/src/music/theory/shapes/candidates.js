@@ -1,9 +1,9 @@
-import { holdsAll } from '../chordTones.js';
+import { holdsAll, toneSet } from '../chordTones.js';
 import { placeEffort } from './effort.js';
 import { fingered, heldWith } from './fingering.js';
 import { gripsOn } from './grips.js';
 import { listedShapes } from './listed.js';
-import { MUTED, TUNINGS, toneAt } from './neck.js';
+import { MUTED, TUNINGS, frettedPitches, toneAt } from './neck.js';
 import { searchNeck } from './search.js';
 
 /**
@@ -21,12 +21,16 @@ function soundsRight(frets, tuning, { allowed, needed }) {
   return holdsAll(allowed, tones) && holdsAll(tones, needed);
 }
 
+/** High on the neck, an open string can lie under the note that was meant as the bass. */
+const keepsItsBass = (frets, tuning, { first }) =>
+  holdsAll(first, toneSet([Math.min(...frettedPitches(frets, tuning))]));
+
 function onItsBass({ frets, fingers, source }, tuning, target) {
   const bassString = frets.findIndex((fret, string) => toneAt(tuning[string], fret) & target.first);
   // Barres are often listed across all six strings, though the bass note is on the fifth.
   const trimmed = frets.map((fret, string) => (string < bassString ? MUTED : fret));
   if (bassString < 0 || bassString > TOP_FOUR_STRINGS_FROM) return [];
-  if (!soundsRight(trimmed, tuning, target)) return [];
+  if (!soundsRight(trimmed, tuning, target) || !keepsItsBass(trimmed, tuning, target)) return [];
   const shape = heldWith(trimmed, fingers) ?? fingered(trimmed);
   return shape ? [{ shape, source }] : [];
 }
@@ -48,7 +52,7 @@ export function searchedCandidates(instrument, target) {
     .sort((a, b) => a.effort - b.effort);
   const candidates = [];
   for (const { frets } of byPlace) {
-    const shape = fingered(frets);
+    const shape = keepsItsBass(frets, tuning, target) && fingered(frets);
     if (shape) candidates.push({ shape, source: 'searched' });
     if (candidates.length === SEARCHED_TO_FINGER) break;
   }
