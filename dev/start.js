@@ -1,12 +1,27 @@
 import concurrently from 'concurrently';
+import { DEV_LOGIN } from './login.js';
+
+const port = process.env.PORT || '3000';
+const address = process.env.DATABASE_URL ? `http://127.0.0.1:${port}` : '';
 
 const app = {
-  name: 'app',
   command: `expo start --web ${process.argv.slice(2).join(' ')}`,
   cwd: import.meta.dirname,
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: address },
+};
+const server = {
+  command: 'node dev/server.js',
+  env: { PORT: port, HOST: '127.0.0.1', LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
 };
 
-concurrently([app], { raw: true, killOthersOn: ['success', 'failure'] }).result.catch(() => {
+console.log(
+  address
+    ? `Backup uses the real server at ${address}, because DATABASE_URL is set.`
+    : 'Backup uses stand-ins that forget on a reload. Set DATABASE_URL to run the real server.'
+);
+console.log(`Sign in as ${DEV_LOGIN.email} with the password ${DEV_LOGIN.password}\n`);
+
+const commands = address ? [app, server] : [app];
+concurrently(commands, { raw: true, killOthersOn: ['success', 'failure'] }).result.catch(() => {
   process.exitCode = 1;
 });
