@@ -4,10 +4,10 @@ export default {
   'three-chords':
     'Strum down on every beat, and keep that hand moving even when a change comes late.',
   'first-minor': 'Look for a finger that two chords share, and leave it down through the change.',
-  'campfire-g':
-    'Try the strum down, down-up, up-down-up, and land the whole of each chord at once.',
   'first-waltz': 'Count in threes: a firm low note on one, and two light chords after it.',
   'minor-key': 'Let every note ring clearly, and listen to how the last change pulls you home.',
+  'meeting-f':
+    'Strum down, down-up, up-down-up, and if F is a stretch, tap its diagram and try the next shape.',
   'four-chord-pop':
     'Play the verse lightly and open up at B, where the same four chords come in a new order.',
   'fifties-ballad':

@@ -13,7 +13,9 @@ const degreeNumber = (interval) => parseInt(interval, 10);
 /** The ninth of an 11 or a 13, and the eleventh of a 13, come with the chord unnamed. */
 function isImplied(interval, intervals) {
   const top = intervals.at(-1);
-  return interval !== top && ['9M', '11P'].includes(interval) && ['11P', '13M'].includes(top);
+  // Some thirteenths are listed as a sixth beside the seventh.
+  const reachesHigher = ['11P', '13M'].includes(top) || intervals.join().includes('6M,7m');
+  return reachesHigher && (interval === '9M' || (interval === '11P' && interval !== top));
 }
 
 /**

@@ -2,26 +2,13 @@
 export const FOUNDATIONS = {
   firstChords: {
     'two-chords': ['Two Chords', 'folk-strum', 'C', 80, '[ C | C | G7 | G7 | G7 | G7 | C | C'],
-    'three-chords': [
-      'Three Chords in C',
-      'folk-strum',
-      'C',
-      88,
-      '[ C | C | F | F | C | G7 | C | C',
-    ],
+    'three-chords': ['Three Chords in G', 'folk-strum', 'G', 88, '[ G | G | C | C | G | D | G | G'],
     'first-minor': [
-      'The First Minor Chord',
+      'First Minor Chords',
       'pop-ballad',
       'C',
       72,
-      '[ C | C | A- | A- | F | G7 | C | C',
-    ],
-    'campfire-g': [
-      'Campfire Chords in G',
-      'folk-strum',
-      'G',
-      96,
-      '[ G | G | E- | E- | C | D | G | G',
+      '[ C | C | A- | A- | D- | G7 | C | C',
     ],
     'first-waltz': [
       'A First Waltz',
@@ -37,6 +24,13 @@ export const FOUNDATIONS = {
       'A-',
       92,
       '[ A- | A- | D- | D- | A- | E7 | A- | A-',
+    ],
+    'meeting-f': [
+      'Meeting F',
+      'folk-strum',
+      'C',
+      96,
+      '[ C | C | F | F | C | E- | F | G7 | C | A- | F G7 | C',
     ],
   },
   popAndFolk: {

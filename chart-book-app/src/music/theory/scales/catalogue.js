@@ -44,7 +44,7 @@ const names = (text) => text.split(/\s+/);
 
 /** What each family of chords may take, the usual choice first. A chord's notes narrow it down. */
 export const FAMILY_SCALES = {
-  major: names('ionian lydian majorPentatonic majorBlues bebopMajor'),
+  major: names('ionian lydian majorPentatonic majorBlues mixolydian bebopMajor'),
   minor: names('dorian aeolian minorPentatonic minorBlues melodicMinor harmonicMinor phrygian'),
   dominant: names(`mixolydian bebopDominant lydianDominant halfWhole altered dominantBlues
     phrygianDominant wholeTone mixolydianFlat6`),

@@ -66,6 +66,10 @@ export function frettedShapes(chord, instrument) {
   const isCrowded = tones.length > tuning.length && most > definingSemitones(chord.quality).length;
   for (let count = most; !rated.length || (isCrowded && count === most - 1); count--) {
     const target = targetOf(chord, instrument, tones, count);
+    // A slash bass that no finger is left for is the bass player's.
+    if (chord.bass && !rated.length && tones.indexOf(pitchClass(chord.bass)) >= count) {
+      return frettedShapes({ root: chord.root, quality: chord.quality }, instrument);
+    }
     add(knownCandidates(chord, instrument, target));
     // Four strings are searched in no time.
     if (instrument === 'ukulele' || variationsAmong(rated).length < ENOUGH_KNOWN) {
