@@ -5,6 +5,8 @@ import { useStores } from '../../stores/hooks.js';
 import ChartView from '../chart/ChartView.js';
 import { useKeyPresses } from '../common/useKeyPresses.js';
 import { useScreenShape } from '../common/useScreenShape.js';
+import StudyStrip from '../diagrams/StudyStrip.js';
+import ExerciseNote from '../exercises/ExerciseNote.js';
 import PlayerPanel from '../player/PlayerPanel.js';
 import ChartHeader from './ChartHeader.js';
 import ChartTools from './ChartTools.js';
@@ -80,6 +82,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
           />
         }
       >
+        {open.isExercise && !isOnStage && <ExerciseNote id={open.id} />}
         <KeyLine keys={keys} changesKey={settings.practice.keyMode !== 'off'} />
         <View style={[styles.desk, isShort && styles.sideBySide]}>
           <SongSwipe onStep={isOnStage ? setList?.step : undefined}>
@@ -93,6 +96,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
               {...touches}
             />
           </SongSwipe>
+          {!isOnStage && <StudyStrip open={open} displayKey={keys.displayKey} />}
         </View>
         {setList && !hasRoomInHeader && <SetListBar setList={setList} />}
       </PlayerPanel>
