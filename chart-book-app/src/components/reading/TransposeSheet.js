@@ -13,6 +13,14 @@ import Sheet from '../common/Sheet.js';
 import SwitchRow from '../common/SwitchRow.js';
 import StepperRow from '../player/StepperRow.js';
 
+const SEMITONES_PER_OCTAVE = 12;
+
+/** Formats `semitonesUp` (1 to 11) as the shorter interval, from `−5` to `+6`. */
+function formatInterval(semitonesUp) {
+  const semitonesDown = SEMITONES_PER_OCTAVE - semitonesUp;
+  return semitonesDown < semitonesUp ? `−${semitonesDown}` : `+${semitonesUp}`;
+}
+
 /** Chooses the key that the band plays in. Where `playlist` pins the key, that pin is what changes. */
 export default function TransposeSheet({ open, playlist, onClose }) {
   const { t } = useTranslation();
@@ -37,10 +45,11 @@ export default function TransposeSheet({ open, playlist, onClose }) {
     onClose();
   }
 
-  function detailOf(key) {
+  function describeKey(key) {
     if (readingShift)
       return t('chart.transpose.youRead', { key: printedKey(shiftKey(key, readingShift)) });
-    return isWrittenKey(key) ? t('chart.transpose.original') : undefined;
+    if (isWrittenKey(key)) return t('chart.transpose.original');
+    return formatInterval(keyDistance(song.key, key));
   }
 
   const written = { key: printedKey(song.key), playlist: playlist?.name };
@@ -68,7 +77,7 @@ export default function TransposeSheet({ open, playlist, onClose }) {
       <KeyGrid
         label={t('chart.transpose.keys')}
         value={soundingKey}
-        detailOf={detailOf}
+        detailOf={describeKey}
         onChange={handleKey}
       />
       <Rows>

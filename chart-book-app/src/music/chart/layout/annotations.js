@@ -14,20 +14,25 @@ import { baselineAround, block, write } from './marks.js';
 
 const MOST_TEXT_LINES = 40;
 
+// Font sizes, as multiples of `page.small`.
+const TEXT_SCALE = 1.14;
+const SECTION_LABEL_SCALE = 1.1;
+
 function words(bar, text, page, { ink, atEnd }) {
-  const { small, levelHeight, staffWidth } = page;
+  const { levelHeight, staffWidth } = page;
+  const fontSize = page.small * TEXT_SCALE;
   const room = Math.max(page.gutter + staffWidth - bar.x, staffWidth * 0.6);
-  const lines = letterParagraph(text, room / small, MOST_TEXT_LINES);
+  const lines = letterParagraph(text, room / fontSize, MOST_TEXT_LINES);
   return {
     bar,
     atEnd,
     isWords: true,
     levels: lines.length,
-    width: Math.max(0, ...lines.map((line) => line.width)) * small,
+    width: Math.max(0, ...lines.map((line) => line.width)) * em,
     draw: (x, top) =>
       lines.map((line, i) => {
         // Accents over descenders can outgrow a level, and then the line gives way.
-        const size = Math.min(small, (levelHeight * 0.86) / (line.bottom - line.top));
+        const size = Math.min(fontSize, (levelHeight * 0.86) / (line.bottom - line.top));
         const lowest = levelHeight - line.bottom * size;
         const baseline = Math.min(lowest, levelHeight * 0.14 + Math.max(0.82, -line.top) * size);
         return write(line, { x, baseline: top + i * levelHeight + baseline, size, ink });
@@ -57,7 +62,7 @@ function sign(bar, glyph, { levelHeight }, atEnd) {
 function sectionBox(bar, page) {
   const { small, levelHeight, hairline } = page;
   const name = letter(sectionName(bar.measure.sectionLabel, page.t));
-  const size = Math.min(small * 1.08, (page.staffWidth - small) / name.width);
+  const size = Math.min(small * SECTION_LABEL_SCALE, (page.staffWidth - small) / name.width);
   const height = levelHeight - 2 * hairline;
   const width = Math.max(height * 1.1, name.width * size + small * 0.6);
   return {
@@ -65,12 +70,15 @@ function sectionBox(bar, page) {
     width,
     draw: (x, top) => [
       { ...block(x, top, width, height, 'section', 3 * hairline), measure: bar.index },
-      write(name, {
-        x: x + (width - name.width * size) / 2,
-        baseline: baselineAround(top + height / 2, name, size),
-        size,
-        ink: 'onSection',
-      }),
+      write(
+        { ...name, isBold: true },
+        {
+          x: x + (width - name.width * size) / 2,
+          baseline: baselineAround(top + height / 2, name, size),
+          size,
+          ink: 'onSection',
+        }
+      ),
     ],
   };
 }

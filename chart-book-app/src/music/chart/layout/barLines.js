@@ -7,23 +7,23 @@ import { block, write } from './marks.js';
 const SINGLE = { strokes: [[0, 1]], room: 1, ink: 'faintInk' };
 const DOUBLE = {
   strokes: [
-    [0, 1.5],
-    [3.5, 1.5],
+    [0, 2],
+    [4, 2],
   ],
-  room: 5,
+  room: 6,
 };
 const FINAL = {
   strokes: [
-    [0, 3.5],
-    [5.5, 1],
+    [0, 4],
+    [6, 1],
   ],
-  room: 6.5,
+  room: 7,
 };
-const REPEAT = { ...FINAL, dots: 8, room: 10 };
+const REPEAT = { ...FINAL, dots: 8.5, room: 11 };
 
 const DOT = 3.5;
 const CLEARANCE = 4;
-const METER_WIDTH = 1.05;
+const METER_WIDTH = 0.95;
 
 function openingOf({ repeatStart, doubleStart }) {
   if (repeatStart) return REPEAT;
@@ -39,7 +39,7 @@ const lineRoom = (bar, page) => (openingOf(bar.measure).room + CLEARANCE) * page
 
 /** The room that bar lines and a change of meter take from a bar, as `[left, right]`. */
 export function marginsOf(bar, page) {
-  const meterRoom = bar.newTimeSig && !bar.isAtMargin ? (METER_WIDTH + 0.15) * page.small : 0;
+  const meterRoom = bar.newTimeSig && !bar.isAtMargin ? (METER_WIDTH + 0.25) * page.small : 0;
   return [lineRoom(bar, page) + meterRoom, (closingOf(bar.measure).room + 1.5) * page.hairline];
 }
 
@@ -60,7 +60,7 @@ function drawLine({ strokes, dots, ink }, edge, direction, { top, height }, { ha
 function drawMeter(bar, staff, page) {
   const room = METER_WIDTH * page.small;
   const left = bar.isAtMargin ? bar.x - room - 2 * page.hairline : bar.x + lineRoom(bar, page);
-  const size = Math.min(page.small * 2, staff.height * 0.8);
+  const size = Math.min(page.small * 1.8, staff.height * 0.8);
   return bar.newTimeSig.split('/').map((number, place) => {
     const digits = letter(
       number.replace(/\d/g, (digit) => SIGNS.meterDigits[digit]),

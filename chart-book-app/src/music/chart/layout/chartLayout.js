@@ -37,8 +37,8 @@ function pageOf(width, height, { measuresPerRow = 4, wordSize, t }) {
     staffWidth,
     columnWidth,
     measuresPerRow,
-    levelHeight: small * 1.35,
-    hairline: small < 18 ? 1 : 1.25,
+    levelHeight: Math.round(small * 1.42),
+    hairline: small < 19 ? 1 : 1.5,
     fullSize: clamp(columnWidth * 0.42, { min: SMALLEST_CHORDS, max: LARGEST_CHORDS }),
   };
 }

@@ -12,6 +12,7 @@
 
 // Text is set at this size and scaled, since platforms round or refuse very small font sizes.
 const EM = 100;
+const BOLD_STROKE_WIDTH = EM / 20;
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -47,6 +48,7 @@ function textElement({ x, y, width, height, lettering }, fill) {
     tag: 'text',
     attributes: {
       fill,
+      ...(lettering.isBold && { stroke: fill, strokeWidth: BOLD_STROKE_WIDTH }),
       fontFamily: `${lettering.runs[0].font}, sans-serif`,
       transform: `matrix(${matrix.map(rounded).join(' ')})`,
     },

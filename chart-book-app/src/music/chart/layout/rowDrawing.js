@@ -24,7 +24,7 @@ export function planRow(row, page) {
     bars,
     lineCount: row.lineCount,
     hasBass: bars.some(hangsBass),
-    tiers: tierHeight(bars, page),
+    tiers: Math.ceil(tierHeight(bars, page)),
     over: shelve(annotationsOver(bars, page), page),
     under: shelve(annotationsUnder(bars, page), page),
   };
