@@ -28,7 +28,7 @@ function words(bar, text, page, { ink, atEnd }) {
     atEnd,
     isWords: true,
     levels: lines.length,
-    width: Math.max(0, ...lines.map((line) => line.width)) * em,
+    width: Math.max(0, ...lines.map((line) => line.width)) * fontSize,
     draw: (x, top) =>
       lines.map((line, i) => {
         // Accents over descenders can outgrow a level, and then the line gives way.
