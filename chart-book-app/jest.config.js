@@ -9,7 +9,6 @@ const COMPILED = [
   '@shopify',
   'lucide',
   '@vexflow-fonts',
-  'mediabunny',
 ];
 
 const project = (platform) => ({
