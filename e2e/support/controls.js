@@ -12,3 +12,9 @@ export const openTab = (page, name) => control(page, 'tab', name).click();
 
 export const shownText = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });
+
+export async function pressEach(scope, ...names) {
+  for (const name of names) await press(scope, name);
+}
+
+export const typeInto = (scope, name, text) => control(scope, 'textbox', name).fill(text);

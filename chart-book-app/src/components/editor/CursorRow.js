@@ -1,0 +1,38 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import { useTranslation } from 'react-i18next';
+import {
+  moveToNextMeasure,
+  moveToNextSlot,
+  moveToPreviousChord,
+} from '../../music/chart/edit/moves.js';
+import { useEditor } from '../../stores/hooks.js';
+import PadKey from './PadKey.js';
+import PadRow from './PadRow.js';
+
+/** The bottom row of a pad: its own three keys, between the keys that move the cursor. */
+export default function CursorRow({ children }) {
+  const { t } = useTranslation();
+  const applyEdit = useEditor((state) => state.applyEdit);
+  return (
+    <PadRow>
+      <PadKey
+        icon={ArrowLeft}
+        label={t('editor.keys.previous')}
+        onPress={() => applyEdit(moveToPreviousChord)}
+      />
+      {children}
+      <PadKey
+        icon={ArrowRight}
+        label={t('editor.keys.next')}
+        onPress={() => applyEdit(moveToNextSlot)}
+      />
+      <PadKey
+        icon={ArrowRightToLine}
+        label={t('editor.keys.nextBar')}
+        onPress={() => applyEdit(moveToNextMeasure)}
+      />
+    </PadRow>
+  );
+}
