@@ -23,6 +23,18 @@ async function renderBand(song, options) {
   return bandSource(await loadRenderer(Object.values(soundsFor(options))), song, options);
 }
 
+async function renderPrintPage(song, { key, ...settings }) {
+  const [{ writePrintPage }, { readChartFonts }, { createTranslator }] = await Promise.all(
+    ['src/music/formats/printPage', 'scripts/chartFontFiles', 'src/utils/translator'].map(load)
+  );
+  return writePrintPage({
+    title: song.title,
+    items: [{ song, settings, soundingKey: key }],
+    fonts: readChartFonts(),
+    t: createTranslator().t,
+  });
+}
+
 /** By file ending. Each takes a song and the options of `perform`, and gives what `writeFile` takes. */
 export const WRITERS = {
   async '.mid'(song, options) {
@@ -36,6 +48,11 @@ export const WRITERS = {
       title: song.title,
     }),
   '.musicxml': async (song, { key }) => (await loadFormat('musicXml')).writeMusicXml(song, { key }),
+  '.html': renderPrintPage,
+  async '.irealb'(song, { key }) {
+    const { writeForumLink, writeForumSong } = await loadFormat('forumLinkWriter');
+    return `${writeForumLink([writeForumSong({ song: transposeSong(song, key) })])}\n`;
+  },
   '.txt': async (song, { key }) =>
     `${(await loadFormat('record')).writeRecord(transposeSong(song, key))}\n`,
 };

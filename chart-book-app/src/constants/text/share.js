@@ -1,1 +1,33 @@
-export default {};
+export default {
+  title: 'Share',
+  playlistSubtitle_one: '{{name}} · {{count}} song',
+  playlistSubtitle_other: '{{name}} · {{count, number}} songs',
+  emptyPlaylist: 'This playlist has no songs to share. Add some first.',
+  preparing: 'Preparing the charts',
+  mail: 'E-mail',
+  mailBody:
+    '“{{title}}” for Shedbook. Open the link or the attached file with Shedbook, or paste it into Import.',
+  attachFile: 'That is too long for a link, so it was saved as a file. Attach it to your e-mail.',
+  copyLink: 'Copy forum link',
+  linkCopied: 'Link copied',
+  copyFailed: 'The link could not be copied. Share it as a file instead.',
+  file: 'Share as file',
+  forum: {
+    title: 'For iReal Pro',
+    detail: 'A link or file for bandmates on that app',
+    complete: 'Every chord and sign fits. The band will play in iReal Pro’s nearest style.',
+    incomplete: 'iReal Pro’s format cannot hold everything here:',
+    copyLink: 'Copy iReal Pro link',
+    file: 'Share iReal Pro file',
+    affectedSongs_zero: 'In {{titles}}',
+    affectedSongs_one: 'In {{titles}} and {{count}} more',
+    affectedSongs_other: 'In {{titles}} and {{count, number}} more',
+    losses: {
+      beats: 'Chords that fall between its beats move to the nearest one.',
+      characters: 'Some characters in names and texts, such as = < > and emoji, are changed.',
+      endings: 'Endings after the third lose their numbers, which changes the order of play.',
+      length: 'The chart is longer than its one page, so the end may not show there.',
+      sections: 'Sections other than A to D, Intro and Verse become plain text.',
+    },
+  },
+};

@@ -1,13 +1,18 @@
 import { findInPackedLink, findInPlainLink } from './forumLink.js';
 import { linkBody } from './linkBody.js';
 import { findInRecords } from './recordList.js';
+import { findInShedbookLink } from './shedbookLink.js';
 
 /**
  * @typedef {{read: Function} | {playlist: string}} Found A song that is yet to be read, or the end
  *   of a run of songs with its name, which is empty unless the run is a playlist.
  */
 
-const FINDERS = { irealb: findInPackedLink, irealbook: findInPlainLink, shedbook: findInRecords };
+const FINDERS = {
+  irealb: findInPackedLink,
+  irealbook: findInPlainLink,
+  shedbook: findInShedbookLink,
+};
 const LONGEST_LEAD = 1000;
 
 function leadOf(text, from, to) {

@@ -8,7 +8,14 @@ export const shownTitle = (stored) => stored.replace(/^(.+), (The|An?)$/i, '$2 $
 export const storedTitle = (shown) => shown.replace(/^(The) (.+)$/, '$2, $1');
 
 /** Its own inverse. A band called `The ...` is not a surname and a first name. */
-export const swapNames = (name) => name.replace(/^(?!The )(\S+) (\S+)$/, '$2 $1');
+const swapNames = (name) => name.replace(/^(?!The )(\S+) (\S+)$/, '$2 $1');
+
+// The format's default. An empty field would produce `===`, which other readers split songs on.
+const UNKNOWN_COMPOSER = 'Composer Unknown';
+
+export const readComposerField = (field) => (field === UNKNOWN_COMPOSER ? '' : swapNames(field));
+
+export const writeComposerField = (composer) => swapNames(composer) || UNKNOWN_COMPOSER;
 
 /** A link names its playback key by the major key with the same signature, in semitones from C. */
 export const keyNumber = (key) => mod12(pitchClass(tonicOf(key)) + (isMinorKey(key) ? 3 : 0));

@@ -1,7 +1,7 @@
 import { nearestStyle } from '../band/styles.js';
 import { attempt, refuse } from './failures.js';
 import { readForumBars } from './forumBars.js';
-import { keyOfNumber, shownTitle, swapNames } from './forumNames.js';
+import { keyOfNumber, readComposerField, shownTitle } from './forumNames.js';
 import { unpackChart } from './forumPacking.js';
 import { JOIN, withoutJoins } from './linkBody.js';
 import { KEY_NAME, USUAL_REPEATS, readKey } from './tokens.js';
@@ -26,13 +26,17 @@ export function readForumSong(fields) {
   return attempt(() => {
     const { timeSig, measures } = readChartField(fields.chart ?? refuse('cutOff'));
     const styleLabel = tidy(fields.label);
-    const style = nearestStyle({ playbackStyle: tidy(fields.playbackStyle), label: styleLabel, timeSig });
+    const style = nearestStyle({
+      playbackStyle: tidy(fields.playbackStyle),
+      label: styleLabel,
+      timeSig,
+    });
     const named = readKey(tidy(fields.key));
     const key = KEY_NAME.test(named) ? named : 'C';
     const playbackKey = parseInt(tidy(fields.playbackKey), 10);
     const song = {
       title,
-      composer: swapNames(tidy(fields.composer)),
+      composer: readComposerField(tidy(fields.composer)),
       styleId: style.id,
       styleLabel,
       key,
@@ -41,6 +45,8 @@ export function readForumSong(fields) {
       repeats: parseInt(tidy(fields.repeats), 10) || USUAL_REPEATS,
       measures,
     };
-    return Number.isSafeInteger(playbackKey) ? { song, chosenKey: keyOfNumber(playbackKey, key) } : { song };
+    return Number.isSafeInteger(playbackKey)
+      ? { song, chosenKey: keyOfNumber(playbackKey, key) }
+      : { song };
   }, title);
 }

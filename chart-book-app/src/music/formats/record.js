@@ -37,12 +37,9 @@ function writeHeader(values) {
 export const writeRecord = (song, { chosenKey } = {}) =>
   writeHeader({ ...song, chosenKey }) + writeRecordBars(song);
 
-/** @param {{name?: string, songs: {song: object, chosenKey?: string}[]}} A name makes a playlist. */
-export const writeRecords = ({ name, songs }) =>
-  [
-    ...(name ? [writeHeader({ playlist: name })] : []),
-    ...songs.map((shared) => writeRecord(shared.song, shared)),
-  ].join('\n\n');
+/** Several `records` as one text. With a `playlistName`, they are imported as a playlist. */
+export const joinRecords = (records, playlistName) =>
+  (playlistName ? [writeHeader({ playlist: playlistName }), ...records] : records).join('\n\n');
 
 const VERSION_LINE = /^\s*Shedbook +(\d+)/i;
 const FIELD_LINE = /\s*([a-z][a-z ]*):(.*)/iy;
@@ -68,7 +65,9 @@ function headerFrom(fields) {
   // People type a style's name, not its id.
   const isId = /^[a-z\d]+(-[a-z\d]+)+$/.test(style) || styleById(style).id === style;
   const styleLabel = fields.styleLabel ?? (isId ? '' : style);
-  const styleId = isId ? style : nearestStyle({ playbackStyle: '', label: style || styleLabel, timeSig }).id;
+  const styleId = isId
+    ? style
+    : nearestStyle({ playbackStyle: '', label: style || styleLabel, timeSig }).id;
   return {
     title,
     composer,

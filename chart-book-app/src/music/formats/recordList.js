@@ -1,4 +1,4 @@
-import { attempt } from './failures.js';
+import { attempt, refuse } from './failures.js';
 import { readFields, readRecord } from './record.js';
 import { readRecordBars } from './recordBarReader.js';
 
@@ -18,8 +18,16 @@ function isRow(line) {
 function withoutGreeting(rows) {
   const lines = rows.split('\n');
   const lastRow = lines.findLastIndex(isRow);
-  let end = Math.max(lastRow, lines.findIndex((line) => line.trim())) + 1;
-  while (lines[end]?.trim() && (BAR_LINE.test(lines[end]) || !ENDS_IN_BAR_LINE.test(lines[end - 1]))) end++;
+  let end =
+    Math.max(
+      lastRow,
+      lines.findIndex((line) => line.trim())
+    ) + 1;
+  while (
+    lines[end]?.trim() &&
+    (BAR_LINE.test(lines[end]) || !ENDS_IN_BAR_LINE.test(lines[end - 1]))
+  )
+    end++;
   return lines.slice(0, end).join('\n');
 }
 
@@ -42,19 +50,30 @@ function readWithoutGreeting(piece, rowsStart) {
   return readRecord(piece.slice(0, rowsStart) + withoutGreeting(piece.slice(rowsStart)));
 }
 
+/** Several texts as one. The empty `Playlist:` line ends any playlist that a text has opened. */
+export const joinChartTexts = (texts) => texts.join('\n\nPlaylist:\n\n');
+
 /**
  * The records in a text, which mail may have quoted. A playlist's header names all that follow it.
+ * With `isTruncated`, the last record is reported as cut off.
  * @returns {Iterable<import('./findCharts.js').Found>}
  */
-export function* findInRecords(text) {
+export function* findInRecords(text, { isTruncated = false } = {}) {
   const start = text.search(RECORD_START);
   if (start < 0) return;
-  const unquoted = text.slice(start).replace(/\r\n?/g, '\n').replace(/^[ \t]*>[ \t>]*/gm, '');
+  const unquoted = text
+    .slice(start)
+    .replace(/\r\n?/g, '\n')
+    .replace(/^[ \t]*>[ \t>]*/gm, '');
   let playlist = '';
+  let offset = 0;
   for (const piece of splitRecords(unquoted)) {
-    const { playlist: name, rowsStart } = readFields(piece);
+    const { playlist: name, title, rowsStart } = readFields(piece);
     const hasBars = piece.includes('|', rowsStart);
-    if (name !== undefined) {
+    offset += piece.length;
+    if (isTruncated && offset === unquoted.length) {
+      yield { read: () => attempt(() => refuse('cutOff'), title) };
+    } else if (name !== undefined) {
       yield { playlist };
       playlist = name;
     } else if (hasBars || /^\s*Shedbook/i.test(piece)) {
