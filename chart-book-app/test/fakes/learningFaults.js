@@ -65,12 +65,13 @@ function noteFaults(chord, pitches, instrument) {
   const bass = pitchClass(chord.bass ?? chord.root);
   const sounded = pitches.map(mod12);
   const room = instrument === 'ukulele' ? 4 : 5;
+  // Four defining notes can take every finger that a guitarist has.
+  const owesBass = instrument === 'piano' || (instrument === 'guitar' && defining.length < 4);
   const heldCount = defining.filter((tone) => sounded.includes(tone)).length;
   return failing({
     'has a foreign note': sounded.some((tone) => tone !== bass && !all.includes(tone)),
     'lacks a defining note': heldCount < Math.min(room, defining.length),
-    'has the wrong bass':
-      bass !== all[0] && instrument !== 'ukulele' && mod12(Math.min(...pitches)) !== bass,
+    'has the wrong bass': bass !== all[0] && owesBass && mod12(Math.min(...pitches)) !== bass,
   });
 }
 
