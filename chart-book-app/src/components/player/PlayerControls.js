@@ -7,6 +7,7 @@ import { ROLES } from '../../music/chart/songSettings.js';
 import { usePreferences } from '../../stores/hooks.js';
 import Row from '../common/Row.js';
 import SwitchRow from '../common/SwitchRow.js';
+import RecordingsLink from '../takes/RecordingsLink.js';
 import MixerRow from './MixerRow.js';
 import PaceControls from './PaceControls.js';
 import PracticeSheet from './PracticeSheet.js';
@@ -54,6 +55,7 @@ export default function PlayerControls({ open, bottomInset = 0, style }) {
           onChange={(value) => changePreferences({ countIn: value })}
           style={styles.half}
         />
+        <RecordingsLink songId={open.id} style={styles.half} />
       </View>
       {isPracticeOpen && <PracticeSheet open={open} onClose={() => setPracticeOpen(false)} />}
     </ScrollView>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius } from '../../constants/look.js';
 import { useScreenShape } from '../common/useScreenShape.js';
+import RecordingStatus from '../takes/RecordingStatus.js';
 import PlayerControls from './PlayerControls.js';
 import TransportBar from './TransportBar.js';
 import { useLiveSettings, useStopOnLeave } from './usePlayback.js';
@@ -36,6 +37,7 @@ export default function PlayerPanel({ open, fromMeasure, toolbar, isHidden, chil
           <PlayerControls open={open} style={[styles.beside, { width: sideWidth }]} />
         )}
       </View>
+      <RecordingStatus songId={open.id} />
       {!isHidden && (
         <View style={sharesRow && styles.sharedRow}>
           {(sharesRow || !opensBelow) && (

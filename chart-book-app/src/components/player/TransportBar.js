@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/look.js';
 import IconButton from '../common/IconButton.js';
+import RecordButton from '../takes/RecordButton.js';
 import PauseButton from './PauseButton.js';
 import PlayButton from './PlayButton.js';
 import TransportWords from './TransportWords.js';
@@ -18,6 +19,7 @@ export default function TransportBar({ open, fromMeasure, width, isExpanded, onT
         <PlayButton open={open} fromMeasure={fromMeasure} />
         <TransportWords open={open} isNarrow={width < ROOMY_WIDTH} onPress={onToggle} />
         <PauseButton ownerId={open.id} />
+        <RecordButton open={open} fromMeasure={fromMeasure} />
         <IconButton
           icon={isExpanded ? ChevronDown : ChevronUp}
           label={t(isExpanded ? 'player.hideControls' : 'player.showControls')}
