@@ -2,9 +2,10 @@ import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 
 export function createHapticsService() {
   return {
-    /** A device with nothing to vibrate refuses, and the click is still heard. */
+    /** Never rejects: a device without a vibrator still plays the click. */
     beat({ isAccent }) {
-      impactAsync(isAccent ? ImpactFeedbackStyle.Heavy : ImpactFeedbackStyle.Light).catch(() => {});
+      const impactStyle = isAccent ? ImpactFeedbackStyle.Heavy : ImpactFeedbackStyle.Light;
+      return impactAsync(impactStyle).catch(() => {});
     },
   };
 }

@@ -33,17 +33,19 @@ export function openPlaylistLine(saveChunk, fromFrame, listeners) {
     return heard;
   }
 
-  function add(chunk) {
+  function appendChunk(chunk) {
     chunk.index = trackCount++;
     playlist.add({ uri: chunk.file.uri });
   }
 
+  /** `sources` is never empty, since Android reports an empty playlist as finished. */
   function startPlaylist() {
-    playlist = createAudioPlaylist({ updateInterval: STATUS_MS });
+    const sources = chunks.map(({ file }) => ({ uri: file.uri }));
+    playlist = createAudioPlaylist({ sources, updateInterval: STATUS_MS });
     subscription = playlist.addListener('playlistStatusUpdate', handleStatus);
-    trackCount = 0;
+    chunks = chunks.map((chunk, index) => ({ ...chunk, index }));
+    trackCount = chunks.length;
     hasPlayed = false;
-    chunks.forEach(add);
     playlist.play();
   }
 
@@ -101,7 +103,7 @@ export function openPlaylistLine(saveChunk, fromFrame, listeners) {
       }
       chunks.push(chunk);
       queuedUntil = chunk.end;
-      if (playlist) add(chunk);
+      if (playlist) appendChunk(chunk);
       else startPlaylist();
     },
 
