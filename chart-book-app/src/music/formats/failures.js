@@ -32,4 +32,15 @@ export function attempt(read, title) {
   }
 }
 
+const INPUT_FAILURE_CODES = [
+  'emptyClipboard',
+  'noCharts',
+  'tooLarge',
+  'tooManySongs',
+  'unreadable',
+];
+
+/** True if the failure refuses a whole input, and false if it refuses one song. */
+export const isInputFailure = ({ code }) => INPUT_FAILURE_CODES.includes(code);
+
 export const failureText = (failure, t) => t(`importing.reasons.${failure.code}`, failure);
