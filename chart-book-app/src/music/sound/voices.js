@@ -33,7 +33,7 @@ function createVoice(note, { wave, decibels, seat, rise, hold, release }, volume
   const fade = toFrames(release);
   return {
     wave,
-    gain: gainOf(note.velocity, decibels, volume * wave.clip.gain),
+    gain: gainOf(note.velocity, decibels + (note.gainDb ?? 0), volume * wave.clip.gain),
     seat,
     start,
     crest: toFrames(note.time + rise),

@@ -1,0 +1,1 @@
+export const MIX_GAIN_TABLE = {};
