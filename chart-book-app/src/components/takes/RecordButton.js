@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import Square from 'lucide-react-native/icons/square';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/look.js';
@@ -20,8 +19,6 @@ export default function RecordButton({ open, fromMeasure }) {
   const obstacle = useTakes((state) => state.obstacle);
   const [isAdvising, setAdvising] = useState(false);
   const lastTap = useRef(-Infinity);
-
-  useFocusEffect(useCallback(() => takes.getState().stopRecording, [takes]));
 
   function record() {
     const number = (songs.getState().entries.get(open.id)?.takes?.length ?? 0) + 1;

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space, tint } from '../../constants/look.js';
@@ -6,14 +8,18 @@ import { useTakes } from '../../stores/hooks.js';
 import { clockTime } from '../../utils/clockTime.js';
 import Words from '../common/Words.js';
 import LevelMeter from './LevelMeter.js';
+import SavedTakeBar from './SavedTakeBar.js';
 
-/** The strip over the transport while a take is being made. */
-export default function RecordingStatus() {
+/** Shows the take in progress, then the saved take. Blurring the screen ends the take. */
+export default function RecordingStatus({ songId }) {
   const { t } = useTranslation();
   const phase = useTakes((state) => state.phase);
   const seconds = useTakes((state) => state.recordedSeconds);
-  if (phase === 'idle') return null;
+  const leaveChart = useTakes((state) => state.leaveChart);
 
+  useFocusEffect(useCallback(() => leaveChart, [leaveChart]));
+
+  if (phase === 'idle') return <SavedTakeBar songId={songId} />;
   return (
     <View style={styles.strip}>
       <Mic color={colors.dangerText} size={18} />

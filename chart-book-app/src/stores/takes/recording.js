@@ -24,6 +24,11 @@ export function recordingSlice(services, { notices, player }, set, get) {
   const { microphone, takeFiles } = services;
   const { show, showFailure } = notices.getState();
   let ending;
+  let hasLeftChart = false;
+
+  player.subscribe(({ status }) => {
+    if (status === 'loading') get().dismissSavedTake();
+  });
 
   function startBand({ open, fromMeasure }) {
     if (!isPlaying(player.getState(), open.id)) player.getState().playOpen(open, fromMeasure);
@@ -69,6 +74,15 @@ export function recordingSlice(services, { notices, player }, set, get) {
     return capture;
   }
 
+  /** A normal stop is reported on the chart through `savedTakeId`. All else is a notice. */
+  function reportResult({ id, name, isSaved, reason }) {
+    if (reason === 'obstacle') return;
+    const showNotice = reason === 'stopped' ? show : showFailure;
+    if (!isSaved) showNotice('takes.ended.tooShort');
+    else if (reason === 'stopped' && !hasLeftChart) set({ savedTakeId: id });
+    else showNotice(`takes.ended.${reason}`, { name });
+  }
+
   async function recordFrom(input, id, request) {
     const { open, name } = request;
     const { recorderFile } = input;
@@ -80,10 +94,8 @@ export function recordingSlice(services, { notices, player }, set, get) {
     await Promise.allSettled([input.close()]);
     await capture?.flush();
 
-    const reason = await ending.reason;
-    const tell = reason === 'stopped' ? show : showFailure;
-    if (await get().keepDraft(id)) tell(`takes.ended.${reason}`, { name });
-    else if (reason !== 'obstacle') tell('takes.ended.tooShort');
+    const isSaved = Boolean(await get().keepDraft(id));
+    reportResult({ id, name, isSaved, reason: await ending.reason });
   }
 
   async function makeTake(request) {
@@ -99,6 +111,8 @@ export function recordingSlice(services, { notices, player }, set, get) {
     ...IDLE,
     /** @type {null|'denied'|'unavailable'|'noRoom'} Why the band is playing with no take. */
     obstacle: null,
+    /** The id of the take that was just saved, until the band starts or the chart is left. */
+    savedTakeId: null,
 
     /** @param {{open: object, fromMeasure?: number, name: string}} request */
     async record(request) {
@@ -106,12 +120,21 @@ export function recordingSlice(services, { notices, player }, set, get) {
       if (!hasChords(request.open.song)) return show('player.noChords');
       services.speaker.wake();
       ending = createEnding();
-      set({ phase: 'starting', obstacle: null });
+      hasLeftChart = false;
+      set({ phase: 'starting', obstacle: null, savedTakeId: null });
       await makeTake(request).catch(() => showFailure('takes.ended.waitingForRoom'));
       set(IDLE);
     },
 
     stopRecording: () => ending?.bring('stopped'),
+
+    leaveChart() {
+      hasLeftChart = true;
+      get().stopRecording();
+      set({ obstacle: null, savedTakeId: null });
+    },
+
+    dismissSavedTake: () => set({ savedTakeId: null }),
     dismissObstacle: () => set({ obstacle: null }),
   };
 }
