@@ -1,9 +1,8 @@
-import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { createFileService } from '../../src/services/phone/FileService.js';
 import { allFiles, limitDisk, resetDisk } from '../fakes/expoFileSystem.js';
+import { sharedFiles } from '../fakes/expoSharing.js';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => jest.requireActual('../fakes/expoSharing.js'));
 
 const deliver = (fields) =>
   createFileService().deliver({
@@ -15,15 +14,15 @@ const deliver = (fields) =>
 
 beforeEach(() => {
   resetDisk();
-  shareAsync.mockClear();
+  sharedFiles.length = 0;
 });
 
 test('text and bytes are shared as one file, named after the title', async () => {
   await deliver({ name: 'A/B <script> & "Co" #1 100%', chunks: ['Olé ', Uint8Array.of(65, 66)] });
-  const [[uri, options]] = shareAsync.mock.calls;
-  expect(new File(uri).name).toBe("A-B (script) & 'Co' #1 100%.txt");
-  expect(await new File(uri).text()).toBe('Olé AB');
-  expect(options.mimeType).toBe('text/plain');
+  const [{ file, mimeType }] = sharedFiles;
+  expect(file.name).toBe("A-B (script) & 'Co' #1 100%.txt");
+  expect(await file.text()).toBe('Olé AB');
+  expect(mimeType).toBe('text/plain');
 });
 
 test('cancelling stops the writer and leaves no file', async () => {
@@ -38,7 +37,7 @@ test('cancelling stops the writer and leaves no file', async () => {
     name: 'AbortError',
   });
   expect(allFiles()).toEqual([]);
-  expect(shareAsync).not.toHaveBeenCalled();
+  expect(sharedFiles).toEqual([]);
 });
 
 test('a full disk leaves no file', async () => {
