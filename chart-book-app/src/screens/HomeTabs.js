@@ -59,5 +59,5 @@ export default function HomeTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16 },
 });

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tint } from '../../constants/look.js';
 import Touchable from './Touchable.js';
+import { useScreenShape } from './useScreenShape.js';
 import Words from './Words.js';
 
 /** A large action, with a coloured edge and an icon disc. */
@@ -10,13 +11,15 @@ export default function ActionCard({
   detail,
   icon: Icon,
   color = colors.violetText,
+  style,
   ...rest
 }) {
+  const { isShort } = useScreenShape();
   return (
     <Touchable
       label={label}
       accessibilityHint={detail}
-      style={[styles.card, { borderLeftColor: color }]}
+      style={[styles.card, { borderLeftColor: color }, style]}
       {...rest}
     >
       <View style={[styles.disc, { backgroundColor: tint(color, 0.16) }]}>
@@ -26,7 +29,7 @@ export default function ActionCard({
         <Words look="strong">{label}</Words>
         <Words look="secondary">{detail}</Words>
       </View>
-      <ChevronRight color={colors.secondaryText} size={20} />
+      {!isShort && <ChevronRight color={colors.secondaryText} size={20} />}
     </Touchable>
   );
 }

@@ -1,23 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/look.js';
 import PageScroll from './PageScroll.js';
+import { useScreenShape } from './useScreenShape.js';
 import Words from './Words.js';
+
+// Below this window height the icon is omitted so that the actions fit without scrolling.
+const ICON_MIN_HEIGHT = 640;
 
 /** Fills a screen that has nothing to show. Its children are what to do next. */
 export default function EmptyState({ icon: Icon, title, message, children }) {
+  const { height, isShort } = useScreenShape();
   return (
     <PageScroll>
-      <View style={styles.middle}>
-        <View style={styles.disc}>
-          <Icon color={colors.violetText} size={32} />
-        </View>
+      <View style={[styles.middle, isShort && styles.fullWidth]}>
+        {height >= ICON_MIN_HEIGHT && (
+          <View style={styles.disc}>
+            <Icon color={colors.violetText} size={32} />
+          </View>
+        )}
         <Words look="heading" role="heading" aria-level={2} style={styles.text}>
           {title}
         </Words>
         <Words look="secondary" style={styles.text}>
           {message}
         </Words>
-        <View style={styles.actions}>{children}</View>
+        <View style={[styles.actions, isShort && styles.actionRow]}>{children}</View>
       </View>
     </PageScroll>
   );
@@ -41,4 +48,6 @@ const styles = StyleSheet.create({
   },
   text: { textAlign: 'center' },
   actions: { gap: 12, marginTop: space.md },
+  fullWidth: { maxWidth: '100%' },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

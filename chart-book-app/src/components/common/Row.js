@@ -17,7 +17,12 @@ export default function Row({
   ...rest
 }) {
   return (
-    <Touchable label={label} accessibilityHint={detail} style={[styles.row, style]} {...rest}>
+    <Touchable
+      label={label}
+      accessibilityHint={[value, detail].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+      {...rest}
+    >
       {Icon && <Icon color={danger ? colors.dangerText : colors.violetText} size={22} />}
       <View style={styles.texts}>
         <Words color={danger ? colors.dangerText : colors.text}>{label}</Words>

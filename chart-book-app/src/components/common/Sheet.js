@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../constants/look.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
+import OverlayTransition from './OverlayTransition.js';
 import { useScreenShape } from './useScreenShape.js';
 import Words from './Words.js';
 
@@ -15,18 +16,19 @@ import Words from './Words.js';
  */
 export default function Sheet({ title, subtitle, footer, holdsList, onClose, children }) {
   const { t } = useTranslation();
-  const { isWide } = useScreenShape();
+  const { isWide, isShort } = useScreenShape();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} atBottom={!isWide} onClose={onClose}>
-      <View
+      <OverlayTransition
         style={[
           styles.sheet,
+          isShort && styles.fullHeight,
           holdsList && styles.tall,
           isWide ? styles.floating : { paddingBottom: insets.bottom },
         ]}
       >
-        <View style={styles.head}>
+        <View style={[styles.head, isShort && styles.compact]}>
           <View style={styles.fill}>
             <Words look="heading" role="heading" numberOfLines={2}>
               {title}
@@ -40,14 +42,14 @@ export default function Sheet({ title, subtitle, footer, holdsList, onClose, chi
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         {holdsList ? (
-          <View style={[styles.body, styles.fill]}>{children}</View>
+          <View style={[styles.body, styles.list]}>{children}</View>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        {footer ? <View style={[styles.footer, isShort && styles.compact]}>{footer}</View> : null}
+      </OverlayTransition>
     </Overlay>
   );
 }
@@ -61,7 +63,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.group,
     backgroundColor: colors.panel,
   },
-  tall: { height: '88%' },
+  fullHeight: { maxHeight: '96%' },
+  compact: { paddingVertical: space.sm },
+  tall: { height: '100%' },
+  list: { flex: 1, paddingBottom: 0 },
   floating: { borderRadius: radius.group },
   head: {
     flexDirection: 'row',

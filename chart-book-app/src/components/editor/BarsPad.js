@@ -26,7 +26,7 @@ import PadRow from './PadRow.js';
 
 const WIDE = { flex: 1.5 };
 
-export default function BarsPad() {
+export default function BarsPad({ hasCursorKeys }) {
   const { t } = useTranslation();
   const { draft, clipboard, applyEdit, copySelection } = useEditor();
   const { measure, anchor } = draft.cursor;
@@ -75,7 +75,7 @@ export default function BarsPad() {
       <PadRow>
         <PadKey icon={CopyPlus} {...getActionProps('duplicateSection', duplicateSection)} />
       </PadRow>
-      <CursorRow>
+      <CursorRow hasCursorKeys={hasCursorKeys}>
         <PadKey
           icon={ChevronLeft}
           disabled={!getCursorSlot(draft)}

@@ -11,10 +11,11 @@ import { useEditor } from '../../stores/hooks.js';
 import PadKey from './PadKey.js';
 import PadRow from './PadRow.js';
 
-/** The bottom row of a pad: its own three keys, between the keys that move the cursor. */
-export default function CursorRow({ children }) {
+/** Bottom row of a pad. With `hasCursorKeys`, the cursor keys surround `children`. */
+export default function CursorRow({ hasCursorKeys = true, children }) {
   const { t } = useTranslation();
   const applyEdit = useEditor((state) => state.applyEdit);
+  if (!hasCursorKeys) return <PadRow>{children}</PadRow>;
   return (
     <PadRow>
       <PadKey

@@ -17,18 +17,29 @@ import TypingPad from './TypingPad.js';
 const PADS = ['chord', 'marks', 'bars', 'text'];
 const KEYS_HEIGHT = { min: 5 * TOUCH_TARGET, max: 5 * 54 };
 const HEIGHT_RATIO = 0.31;
+const NARROW_WIDTH = 360;
+const SPLIT_MIN_HEIGHT = 600;
 
-/** `pad` is one of PADS, or `typing`. */
-export default function Keypad({ pad, onPad, style }) {
+/**
+ * `pad` is one of PADS, or 'typing'. A tall side panel is split: the chord keys are always visible
+ * below the selected pad.
+ */
+export default function Keypad({ pad, isSidePanel, onPad }) {
   const { t } = useTranslation();
   const { width, height } = useScreenShape();
   const { bottom } = useSafeAreaInsets();
   const onAlternate = useEditor((state) => state.draft.cursor.onAlternate);
-  const isTyping = pad === 'typing';
-  const isNarrow = width < 360;
+  const isSplit = isSidePanel && height >= SPLIT_MIN_HEIGHT;
+  const isNarrow = width < NARROW_WIDTH;
+  const activePad = isSplit && pad === 'chord' ? 'marks' : pad;
+  const isTyping = activePad === 'typing';
+  const hasTextInput = isTyping || activePad === 'text';
+  const keysStyle = isSidePanel
+    ? styles.fill
+    : { height: clamp(height * HEIGHT_RATIO, KEYS_HEIGHT) };
   const showChords = () => onPad('chord');
 
-  const options = PADS.map((value) => ({
+  const options = PADS.filter((value) => !isSplit || value !== 'chord').map((value) => ({
     value,
     label: t(`editor.pads.${value === 'chord' && onAlternate ? 'alternate' : value}`),
     style: isNarrow && styles.narrowChip,
@@ -39,17 +50,17 @@ export default function Keypad({ pad, onPad, style }) {
       style={[
         styles.keypad,
         isNarrow && styles.narrow,
+        isSidePanel && styles.sidePanel,
         { paddingBottom: bottom + space.xs },
-        style,
       ]}
     >
       <View style={styles.tabs}>
-        <View style={styles.chips}>
+        <View style={styles.fill}>
           <ChipGroup
             scrolls
             label={t('editor.pads.label')}
             options={options}
-            value={pad}
+            value={activePad}
             onChange={onPad}
           />
         </View>
@@ -62,12 +73,13 @@ export default function Keypad({ pad, onPad, style }) {
         />
       </View>
       {isTyping && <TypingPad onDone={showChords} />}
-      {pad === 'text' && <TextPad />}
-      {!isTyping && pad !== 'text' && (
-        <View style={{ height: clamp(height * HEIGHT_RATIO, KEYS_HEIGHT) }}>
-          {pad === 'chord' && <ChordPad />}
-          {pad === 'marks' && <MarksPad onAlternate={showChords} />}
-          {pad === 'bars' && <BarsPad />}
+      {activePad === 'text' && <TextPad />}
+      {!hasTextInput && (
+        <View style={keysStyle}>
+          {activePad === 'marks' && <MarksPad hasCursorKeys={!isSplit} onAlternate={showChords} />}
+          {activePad === 'bars' && <BarsPad hasCursorKeys={!isSplit} />}
+          {isSplit && <View style={styles.divider} />}
+          {(isSplit || activePad === 'chord') && <ChordPad />}
         </View>
       )}
     </View>
@@ -81,9 +93,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.panel,
   },
+  sidePanel: { width: '42%', minWidth: 320, maxWidth: 420, borderTopWidth: 0 },
   narrow: { paddingHorizontal: space.xs },
   narrowChip: { paddingHorizontal: 10 },
   tabs: { flexDirection: 'row', gap: space.xs, paddingHorizontal: 2, paddingVertical: 6 },
-  chips: { flex: 1 },
+  fill: { flex: 1 },
+  divider: { height: 1, marginVertical: space.md, backgroundColor: colors.strongBorder },
   active: { backgroundColor: colors.violet },
 });

@@ -15,7 +15,7 @@ import MarkSign from './MarkSign.js';
 import PadKey from './PadKey.js';
 import PadRow from './PadRow.js';
 
-export default function MarksPad({ onAlternate }) {
+export default function MarksPad({ hasCursorKeys, onAlternate }) {
   const { t } = useTranslation();
   const draft = useEditor((state) => state.draft);
   const applyEdit = useEditor((state) => state.applyEdit);
@@ -94,12 +94,12 @@ export default function MarksPad({ onAlternate }) {
         />
         <PadKey
           {...getWordProps('alternate')}
-          isActive={Boolean(slot.alternate)}
+          isActive={draft.cursor.onAlternate || Boolean(slot.alternate)}
           onPress={handleAlternate}
           style={{ flex: 2 }}
         />
       </PadRow>
-      <CursorRow>
+      <CursorRow hasCursorKeys={hasCursorKeys}>
         <PadKey
           {...getLabelProps('slash')}
           sign="/"

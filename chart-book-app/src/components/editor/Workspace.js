@@ -39,7 +39,7 @@ export default function Workspace({ onSave }) {
         <DraftChart />
         <FormChooser />
       </View>
-      <Keypad pad={pad} onPad={setPad} style={isSideBySide && styles.beside} />
+      <Keypad pad={pad} onPad={setPad} isSidePanel={isSideBySide} />
       <LeaveGuard />
     </View>
   );
@@ -50,12 +50,5 @@ const styles = StyleSheet.create({
   // Keeps the title visible when the system keyboard is open.
   page: { minHeight: 124 },
   sideBySide: { flexDirection: 'row' },
-  beside: {
-    width: '42%',
-    minWidth: 320,
-    maxWidth: 420,
-    justifyContent: 'flex-end',
-    borderTopWidth: 0,
-  },
   validationError: { margin: space.sm },
 });

@@ -4,9 +4,11 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/look.js';
 import ActionCard from '../common/ActionCard.js';
 import EmptyState from '../common/EmptyState.js';
+import { useScreenShape } from '../common/useScreenShape.js';
 
 const ACTIONS = [
   { screen: 'Editor', icon: Plus, color: colors.violetText },
@@ -17,6 +19,7 @@ const ACTIONS = [
 export default function EmptyLibrary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort } = useScreenShape();
   return (
     <EmptyState
       icon={Library}
@@ -29,9 +32,14 @@ export default function EmptyLibrary() {
           label={t(`library.start.${screen}.label`)}
           detail={t(`library.start.${screen}.detail`)}
           onPress={() => navigation.navigate(screen)}
+          style={isShort && styles.column}
           {...iconProps}
         />
       ))}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});

@@ -35,7 +35,7 @@ export default {
   drag: 'Drag {{name}}',
   pages: 'Part of the playlist',
   page: '{{first}}–{{last}}',
-  position: 'Place {{position, number}} of {{total, number}}',
+  position: '{{position, number}} of {{total, number}}',
   move: { first: 'Move to the top', up: 'Move up', down: 'Move down', last: 'Move to the end' },
   entryOptions: 'Key and place of {{name}}',
   pin: 'Key in this playlist',
