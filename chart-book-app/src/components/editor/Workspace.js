@@ -25,7 +25,7 @@ export default function Workspace({ onSave }) {
   useEditorKeys({ onSave, onPlay: togglePlaying, onType: () => setPad('typing') });
 
   return (
-    <View style={[styles.fill, isSideBySide && styles.sideBySide]}>
+    <View testID="editor" style={[styles.fill, isSideBySide && styles.sideBySide]}>
       <View style={[styles.fill, styles.page]}>
         <EditorBar isPlaying={isPlaying} onPlay={togglePlaying} onSave={onSave} />
         <TitleCard />

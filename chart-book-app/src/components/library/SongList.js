@@ -20,6 +20,7 @@ export default function SongList({ rows, selection, onPress, onLongPress, ...res
   );
   return (
     <FlashList
+      testID="song-list"
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowId}
