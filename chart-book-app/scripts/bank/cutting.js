@@ -1,6 +1,7 @@
+import { compressDecay } from './compressor.js';
 import { equalise, highPass } from './filters.js';
 import { closeLoop } from './loops.js';
-import { attackLevel, truePitch } from './measure.js';
+import { attackLevel, measurePitch } from './measure.js';
 import {
   LATEST_ONSET_SECONDS,
   RATE,
@@ -36,10 +37,12 @@ function toClip(sound, level, { rate, loop, isHeld }) {
 }
 
 function cutNote(synth, recipe, key) {
-  const recorded = trimOnset(recordNote(synth, { ...recipe, key }, recipe.seconds), recipe);
+  const synthNote = { ...recipe, key: key + (recipe.transpose ?? 0) };
+  const recorded = trimOnset(recordNote(synth, synthNote, recipe.seconds), recipe);
   const driven = recipe.drive ? saturate(recorded, recipe.drive) : recorded;
-  const sound = equalise(driven, [RUMBLE, ...recipe.filters]);
-  const pitch = truePitch(sound, key);
+  const filtered = equalise(driven, [RUMBLE, ...recipe.filters]);
+  const sound = compressDecay(filtered, recipe.compressionRatio);
+  const pitch = measurePitch(sound, key);
   return { pitch, ...toClip(sound, attackLevel(sound, NOTE_ATTACK_SECONDS), recipe) };
 }
 

@@ -1,10 +1,12 @@
+import { Midi } from 'tonal';
 import { equalise, highPass, highShelf } from './filters.js';
 import { RATE, dot, framesIn } from './signal.js';
 
 /** The ear's weighting in ITU-R BS.1770. */
 export const K_WEIGHTING = [highShelf(1500, 4), highPass(38, 0.5)];
 
-const PARTIALS = [1, 2, 3, 4];
+/** The contribution of partials 1 to 4 to the perceived pitch, at equal power. */
+const PARTIAL_WEIGHTS = [1, 2, 1, 0.3];
 
 /** The weighted level of a note's first moments, by which the ear judges it. */
 export function attackLevel(samples, seconds) {
@@ -12,35 +14,43 @@ export function attackLevel(samples, seconds) {
   return Math.sqrt(dot(attack, attack) / framesIn(seconds));
 }
 
-/** A partial's power, and its frequency over the expected one, from how fast its phase drifts. */
-function followPartial(samples, period, partial) {
+/**
+ * The power of a partial, and the ratio of its frequency to the nominal `partial / period`. The
+ * ratio comes from the phase advance between overlapping Hann windows.
+ */
+function measurePartial(samples, period, partial) {
   const hop = Math.round(3 * period);
-  const turn = (2 * Math.PI * partial) / period;
-  const probe = (wave) =>
+  const radiansPerFrame = (2 * Math.PI * partial) / period;
+  const kernels = [Math.cos, Math.sin].map((sinusoid) =>
     Float32Array.from(
       { length: 2 * hop },
-      (_, i) => wave(-turn * i) * Math.sin((Math.PI * i) / (2 * hop)) ** 2
-    );
-  const probes = [probe(Math.cos), probe(Math.sin)];
+      (_, i) => sinusoid(-radiansPerFrame * i) * Math.sin((Math.PI * i) / (2 * hop)) ** 2
+    )
+  );
 
-  let [lastReal, lastImaginary, along, across] = [0, 0, 0, 0];
-  for (let at = 0; at + 2 * hop <= samples.length; at += hop) {
-    const [real, imaginary] = probes.map((wave) => dot(wave, samples.subarray(at)));
-    along += real * lastReal + imaginary * lastImaginary;
-    across += imaginary * lastReal - real * lastImaginary;
+  let [lastReal, lastImaginary, sumReal, sumImaginary] = [0, 0, 0, 0];
+  for (let offset = 0; offset + 2 * hop <= samples.length; offset += hop) {
+    const [real, imaginary] = kernels.map((kernel) => dot(kernel, samples.subarray(offset)));
+    sumReal += real * lastReal + imaginary * lastImaginary;
+    sumImaginary += imaginary * lastReal - real * lastImaginary;
     [lastReal, lastImaginary] = [real, imaginary];
   }
-  const surplus = Math.atan2(across, along) - turn * hop;
-  const drift = Math.atan2(Math.sin(surplus), Math.cos(surplus));
-  return { power: Math.hypot(along, across), ratio: 1 + drift / (turn * hop) };
+  const nominalAdvance = radiansPerFrame * hop;
+  const phaseError = Math.atan2(sumImaginary, sumReal) - nominalAdvance;
+  const wrappedError = Math.atan2(Math.sin(phaseError), Math.cos(phaseError));
+  return { power: Math.hypot(sumReal, sumImaginary), ratio: 1 + wrappedError / nominalAdvance };
 }
 
-/** The pitch that a note really has, as a fractional MIDI number close to `key`. */
-export function truePitch(samples, key) {
-  const period = RATE / (440 * 2 ** ((key - 69) / 12));
-  const body = samples.subarray(framesIn(0.05), framesIn(1));
-  const partials = PARTIALS.map((partial) => followPartial(body, period, partial));
-  const total = partials.reduce((sum, { power }) => sum + power, 0);
-  const ratio = partials.reduce((sum, partial) => sum + partial.ratio * partial.power, 0) / total;
-  return key + 12 * Math.log2(ratio);
+/** The measured pitch of a note, as a fractional MIDI number close to `key`. */
+export function measurePitch(samples, key) {
+  const period = RATE / Midi.midiToFreq(key);
+  const sustain = samples.subarray(framesIn(0.05), framesIn(0.8));
+  let weightedRatio = 0;
+  let totalWeight = 0;
+  PARTIAL_WEIGHTS.forEach((weight, index) => {
+    const { power, ratio } = measurePartial(sustain, period, index + 1);
+    weightedRatio += weight * power * ratio;
+    totalWeight += weight * power;
+  });
+  return key + 12 * Math.log2(weightedRatio / totalWeight);
 }

@@ -1,3 +1,4 @@
+import { Midi } from 'tonal';
 import { SOUNDS } from '../band/sounds.js';
 import { SOUND_DECIBELS, seatOf } from './balance.js';
 
@@ -22,13 +23,11 @@ const RELEASES = {
   strings: 0.5,
 };
 
-const frequencyOf = (pitch) => 440 * 2 ** ((pitch - 69) / 12);
-
 function ringingWave({ sound, pitch, velocity, touch }, { bank, cache }) {
   const tone = touch === 'muted' ? PALM_MUTE : TONES.find(({ upTo }) => velocity <= upTo);
   return cache.find(`${sound} ${pitch} ${tone.hertz}`, () => {
     const clip = bank.nearestNote(sound, pitch);
-    const cutoff = tone.overtones * frequencyOf(pitch) + tone.hertz;
+    const cutoff = tone.overtones * Midi.midiToFreq(pitch) + tone.hertz;
     return { clip, semitones: pitch - clip.pitch, cutoff, decay: tone.decay };
   });
 }

@@ -7,7 +7,7 @@ import { BLOCK_FRAMES, SAMPLE_RATE } from './frames.js';
  */
 const DELAYS = [23, 53, 113, 239, 479, 941, 1811, 3517];
 const REVERB_SECONDS = 0.55;
-const WETNESS = 0.26;
+const WETNESS = 0.23;
 
 const STEPS = BLOCK_FRAMES / 2;
 const LINE_MASK = 4095;
