@@ -1,7 +1,7 @@
 import { createBitWriter } from './bitWriter.js';
 import { createChannel } from './channel.js';
 import { createFilterBank } from './filterBank.js';
-import { PACKET_FRAMES } from './layouts.js';
+import { PACKET_FRAMES, SHORT_LINES } from './layouts.js';
 import { measureMasking } from './masking.js';
 import { writePacket } from './packet.js';
 import { quantise } from './quantise.js';
@@ -13,6 +13,9 @@ export const PRIMING_FRAMES = 2 * PACKET_FRAMES;
 
 /** The standard's AudioSpecificConfig: low complexity, 44.1 kHz, stereo. */
 export const DECODER_CONFIG = [0x12, 0x10];
+
+/** Transient detection for the next packet begins here, so no attack leaks into a start window. */
+const START_WINDOW_END = (3 * PACKET_FRAMES + SHORT_LINES) / 2;
 
 /** The band sits near the middle, so middle and side always cost less than left and right. */
 function takeIn([{ samples: middle }, { samples: side }], stereo) {
@@ -37,7 +40,7 @@ export function createAacEncoder() {
   /** One packet for up to PACKET_FRAMES frames. Silence makes up any that are missing. */
   return function encode(stereo) {
     takeIn(channels, stereo);
-    const windows = chooseWindows(channels[0].samples, (3 * PACKET_FRAMES) >> 1);
+    const windows = chooseWindows(channels[0].samples, START_WINDOW_END);
     for (const { samples, spectrum } of channels) analyse(samples, windows, spectrum);
     measureMasking(channels, windows.layout);
     return fitPacket((coarseness) => {

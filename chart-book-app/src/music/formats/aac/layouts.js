@@ -12,7 +12,7 @@ const LONG_EDGES = [
   196, 216, 240, 264, 292, 320, 352, 384, 416, 448, 480, 512, 544, 576, 608, 640, 672, 704, 736,
   768, 800, 832, 864, 896,
 ];
-const SHORT_EDGES = [0, 4, 8, 12, 16, 20, 28, 36, 44, 56, 68, 80, 96, 112];
+export const SHORT_EDGES = [0, 4, 8, 12, 16, 20, 28, 36, 44, 56, 68, 80, 96, 112];
 
 export const MOST_BANDS = SHORT_WINDOWS * SHORT_EDGES.length;
 

@@ -35,7 +35,7 @@ export function createWindowSwitch() {
     return attack;
   }
 
-  /** Chooses a packet's windows. The short windows of the next packet would start at `ahead`. */
+  /** Chooses a packet's windows. The next packet is searched for an attack from the index `ahead`. */
   return function chooseWindows(samples, ahead) {
     const attack = nextAttack;
     nextAttack = findAttack(samples, ahead);
