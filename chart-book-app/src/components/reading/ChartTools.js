@@ -12,6 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, colors } from '../../constants/look.js';
 import { usePreferences, useSongs } from '../../stores/hooks.js';
 import ToolButton from '../common/ToolButton.js';
+import { useScreenShape } from '../common/useScreenShape.js';
+
+const FULL_LABEL_MIN_WIDTH = 390;
 
 function Tool({ isOn, ...rest }) {
   return <ToolButton color={isOn ? colors.violetText : undefined} style={styles.tool} {...rest} />;
@@ -35,6 +38,7 @@ function PreferenceTool({ field, ...rest }) {
 function EditTool({ open: { id, song, isExercise } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useScreenShape();
   const saveSong = useSongs((state) => state.saveSong);
   const [isCopying, setCopying] = useState(false);
   const edit = (songId) => navigation.navigate('Editor', { songId });
@@ -52,6 +56,9 @@ function EditTool({ open: { id, song, isExercise } }) {
     <Tool
       icon={CopyPlus}
       label={t('chart.tools.duplicate')}
+      text={t(
+        width < FULL_LABEL_MIN_WIDTH ? 'chart.tools.duplicateShort' : 'chart.tools.duplicate'
+      )}
       disabled={isCopying}
       onPress={handleDuplicate}
     />

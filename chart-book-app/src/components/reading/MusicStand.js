@@ -8,6 +8,7 @@ import { useScreenShape } from '../common/useScreenShape.js';
 import StudyStrip from '../diagrams/StudyStrip.js';
 import ExerciseNote from '../exercises/ExerciseNote.js';
 import PlayerPanel from '../player/PlayerPanel.js';
+import ShareSheet from '../share/ShareSheet.js';
 import ChartHeader from './ChartHeader.js';
 import ChartTools from './ChartTools.js';
 import KeyLine from './KeyLine.js';
@@ -96,13 +97,16 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
               {...touches}
             />
           </SongSwipe>
-          {!isOnStage && <StudyStrip open={open} displayKey={keys.displayKey} />}
+          {!isOnStage && (
+            <StudyStrip open={open} displayKey={keys.displayKey} selectedMeasure={fromMeasure} />
+          )}
         </View>
         {setList && !hasRoomInHeader && <SetListBar setList={setList} />}
       </PlayerPanel>
       {sheet === 'transpose' && (
         <TransposeSheet open={open} playlist={setList?.playlist} onClose={closeSheet} />
       )}
+      {sheet === 'share' && <ShareSheet open={open} onClose={closeSheet} />}
       {sheet === 'loop' && (
         <LoopSheet song={song} fromMeasure={fromMeasure} onLoop={setLoop} onClose={closeSheet} />
       )}

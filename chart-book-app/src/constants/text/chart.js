@@ -11,6 +11,7 @@ export default {
     scales: 'Scales',
     edit: 'Edit',
     duplicate: 'Duplicate to edit',
+    duplicateShort: 'Duplicate',
     share: 'Share',
   },
   gone: {
