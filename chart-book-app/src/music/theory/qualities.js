@@ -26,6 +26,7 @@ const OWN_INTERVALS = new Map([
   ['7b9b5', '1P 3M 5d 7m 9m'],
   ['7#9b5', '1P 3M 5d 7m 9A'],
   ['7b13sus', '1P 4P 7m 13m'],
+  ['h11', '1P 3m 5d 7m 11P'],
 ]);
 
 // Applied in order, these bring the spellings that people use to token spelling.
@@ -36,7 +37,7 @@ const RESPELLINGS = [
   [/[–—−]/g, '-'],
   [/[Δ△∆]/g, '^'],
   [/[øØ]/g, 'h'],
-  [/[°º]|dim/gi, 'o'],
+  [/[°º]|dim|^o/gi, 'o'],
   [/aug/gi, '+'],
   [/sus|add|alt/gi, (word) => word.toLowerCase()],
   [/^dom/i, ''],
@@ -52,16 +53,22 @@ const RESPELLINGS = [
   [/^(4|sus4)$/, 'sus'],
   [/^(74|47|sus7)$/, '7sus'],
   [/sus4/, 'sus'],
-  [/sus(b9|b13)$/, '$1sus'],
+  [/sus(b?9|b?13)$/, '$1sus'],
   [/^sus2$/, '2'],
   [/add2$/, 'add9'],
+  [/add11$/, 'add4'],
+  [/^-\^$/, '-^7'],
+  [/^-b5$/, 'o'],
+  [/^-(\+5|5\+)$/, '-#5'],
+  [/^\^7?\+$/, '^7#5'],
   [/^6add9$/, '69'],
   [/^alt7?$/, '7alt'],
   [/^(\+5|#5|5\+)$/, '+'],
   [/^\+([79])$|^([79])\+$/, '$1$2#5'],
   [/(\d)\+(5|9|11)/g, '$1#$2'],
   [/(\d)-(5|9|13)/g, '$1b$2'],
-  [/7(9|11|13)$/, '$1'],
+  [/(^|[^b#])9(11|13)$/, '$1$2'],
+  [/7(9|11|13)(sus)?$/, '$1$2'],
   [/([b#]5)([b#]9)$/, '$2$1'],
 ];
 
@@ -69,7 +76,7 @@ const RESPELLINGS = [
 export function readQuality(text) {
   if (LISTED.has(text)) return text;
   const token = RESPELLINGS.reduce((spelling, [from, to]) => spelling.replace(from, to), text);
-  if (LISTED.has(token)) return token;
+  if (LISTED.has(token) || OWN_INTERVALS.has(token)) return token;
   return [token, text].find((name) => ChordType.get(name).aliases?.includes(name)) ?? null;
 }
 

@@ -32,13 +32,19 @@ test('symbols read in the spellings that people use', () => {
     'B-7b5': 'Bm7b5 Bm7(♭5) Bm7-5',
     Bbo7: 'B♭dim7 bb°7',
     'F#7sus': 'F♯7sus4 f#7sus F#7/4',
-    'C-^7': 'CmM7 Cm(maj7) Cminmaj7',
+    'C-^7': 'CmM7 Cm(maj7) Cminmaj7 C-^ Cm△',
     'G7#5': 'Gaug7 G+7 G7+5 G7(#5)',
     C69: 'C6/9 C6add9',
     'A-add9': 'Amadd9 Am(add9)',
     G7alt: 'Galt G7ALT',
     D2: 'Dsus2',
-    'Cadd4/E': 'Cadd4/e',
+    'Cadd4/E': 'Cadd4/e Cadd11/E',
+    Co: 'CO Cdim Cmb5',
+    'C-#5': 'Cm5+ C-+5',
+    'C^7#5': 'C7M+ C^+',
+    C9sus: 'Csus9 C7sus9',
+    C13: 'C7/9/13 C9(13)',
+    Ch11: 'Cø11',
   };
   for (const [token, typed] of Object.entries(spellings)) {
     for (const text of typed.split(' ')) {
