@@ -13,6 +13,18 @@ const oneWay = (parent, folders) =>
     from: folders.slice(index + 1).map((later) => `${parent}/${later}`),
   }));
 
+// Host globals that React Native or Expo install on Hermes.
+const PHONE_GLOBALS = `AbortController AbortSignal DOMException Headers TextDecoder TextEncoder URL
+  URLSearchParams cancelAnimationFrame clearInterval clearTimeout console fetch performance
+  queueMicrotask requestAnimationFrame setInterval setTimeout structuredClone`.split(/\s+/);
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
+  (name) => !PHONE_GLOBALS.includes(name)
+);
+
+// Recent built-in methods that are not in every Hermes release.
+const UNSUPPORTED_METHODS =
+  'toSorted|groupBy|fromAsync|toWellFormed|isWellFormed|union|intersection|difference|isSubsetOf|toBase64|fromBase64';
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'chart-book-app/assets/bank/']),
   expo,
@@ -47,6 +59,22 @@ export default defineConfig([
     },
   },
   {
+    files: ['chart-book-app/src/**'],
+    ignores: ['chart-book-app/src/services/browser/**'],
+    languageOptions: {
+      globals: Object.fromEntries(BROWSER_ONLY_GLOBALS.map((name) => [name, 'off'])),
+    },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.property.name=/^(${UNSUPPORTED_METHODS})$/]`,
+          message: 'Hermes may not implement this method.',
+        },
+      ],
+    },
+  },
+  {
     files: ['chart-book-app/src/music/**'],
     rules: {
       'no-restricted-globals': ['error', 'Date', 'performance', 'setTimeout', 'window', 'document'],
@@ -59,7 +87,14 @@ export default defineConfig([
     rules: { 'react/jsx-no-literals': 'error' },
   },
   {
-    files: ['*.js', 'backend/**', 'dev/**', 'e2e/**', 'chart-book-app/{plugins,scripts,test}/**'],
+    files: [
+      '*.js',
+      '**/*.cjs',
+      'backend/**',
+      'dev/**',
+      'e2e/**',
+      'chart-book-app/{plugins,scripts,test}/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['chart-book-app/test/{phone,fakes}/**'], languageOptions: { globals: globals.jest } },

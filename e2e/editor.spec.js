@@ -17,7 +17,7 @@ import { simulateFullStorage } from './support/storageFaults.js';
 const AABA_TAPS = `
   Song details, [F], Done
   Write F major seven, [Marks], Section A, Start repeat, [Chord]
-  A, half-diminished seven, Next chord, Write D seven
+  A, half diminished seven, Next chord, Write D seven
   Write G minor seven
   Write C seven
   Write A minor seven
@@ -33,9 +33,9 @@ const AABA_TAPS = `
   B, flat, minor seven
   E, flat, seven
   A, flat, major seven
-  G, half-diminished seven, Next chord, Write C seven
+  G, half diminished seven, Next chord, Write C seven
   Write F major seven, [Marks], Section A, [Chord]
-  A, half-diminished seven, Next chord, Write D seven
+  A, half diminished seven, Next chord, Write D seven
   Write G minor seven
   E, flat, nine
   Write A minor seven, Next chord, Write D seven
