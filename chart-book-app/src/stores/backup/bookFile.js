@@ -8,7 +8,6 @@ const VERSION = 1;
 const BookFile = z.looseObject({
   format: z.literal(FORMAT),
   version: z.literal(VERSION),
-  savedAt: z.iso.datetime({ offset: true }),
   songs: z.custom(Array.isArray),
   playlists: z.custom(Array.isArray),
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readRecordHeader } from '../../music/formats/record.js';
 import { RANGES } from '../../music/limits.js';
 import { INSTRUMENT_SHIFTS } from '../../music/theory/keys.js';
-import { createBreather } from '../../utils/slices.js';
+import { mapInSlices } from '../../utils/mapInSlices.js';
 import { SHARED_PREFERENCES } from '../preferenceStore.js';
 
 const id = z.string().regex(/^[\w-]{1,100}$/);
@@ -52,12 +52,11 @@ const SongSettings = dated(
 
 const Take = item({ name: z.string(), createdAt: time, durationSec: z.number() }).or(Deleted);
 
-// Settings that make no sense are dropped, and do not cost the chart.
-const practised = { settings: SongSettings.catch(undefined), takes: z.array(Take) };
+const nestedItems = { settings: z.looseObject({}), takes: z.array(z.unknown()) };
 const record = z.string().refine(readRecordHeader);
 const Song = z.union([
-  item({ record, createdAt: time }, { editedAt: time, ...practised }),
-  item({ isExercise: z.literal(true) }, { record: z.never(), ...practised }),
+  item({ record, createdAt: time }, { editedAt: time, ...nestedItems }),
+  item({ isExercise: z.literal(true) }, { record: z.never(), ...nestedItems }),
   Deleted,
 ]);
 
@@ -84,28 +83,34 @@ const Settings = dated(
 );
 
 /**
- * Keeps the items of a book from outside that the app can use, and counts the others.
+ * Validates a book from a file or the server. Invalid items are dropped and counted as
+ * `unreadable`. A song's settings and each of its takes count as items of their own, so that an
+ * invalid one does not discard the chart.
  * @returns {Promise<{book: import('./mergeItems.js').Book, unreadable: number}>}
  */
 export async function checkBook({ songs, playlists, settings }, signal) {
-  const breathe = createBreather(signal);
   let unreadable = 0;
 
-  async function usable(schema, items) {
-    const kept = [];
-    for (const unchecked of items) {
-      const { data } = schema.safeParse(unchecked);
-      if (data) kept.push(data);
-      else unreadable++;
-      await breathe();
-    }
-    return kept;
+  function parseItem(schema, input) {
+    const { data } = schema.safeParse(input);
+    if (!data) unreadable++;
+    return data;
+  }
+
+  const parseItems = (schema, inputs) =>
+    inputs.map((input) => parseItem(schema, input)).filter(Boolean);
+
+  function parseSong(input) {
+    const song = parseItem(Song, input);
+    if (song?.settings) song.settings = parseItem(SongSettings, song.settings);
+    if (song?.takes) song.takes = parseItems(Take, song.takes);
+    return song;
   }
 
   const book = {
-    songs: await usable(Song, songs),
-    playlists: await usable(Playlist, playlists),
-    settings: (await usable(Settings, settings ? [settings] : []))[0],
+    songs: (await mapInSlices(songs, parseSong, { signal })).filter(Boolean),
+    playlists: parseItems(Playlist, playlists),
+    settings: settings ? parseItem(Settings, settings) : undefined,
   };
   return { book, unreadable };
 }

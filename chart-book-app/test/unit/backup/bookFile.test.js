@@ -74,16 +74,31 @@ test('unusable items are counted, and the rest is restored', async () => {
     { ...BLUES, id: '../up' },
     { ...BLUES, id: 'undated', updatedAt: 'Tuesday' },
     { ...BLUES, id: 'later-format', record: BLUES.record.replace('Shedbook 1', 'Shedbook 9') },
-    { ...BLUES, id: 'bad-take', takes: [{ ...BLUES.takes[0], id: '../../book' }] },
-    { ...BLUES, settings: { ...BLUES.settings, tempo: 0 }, addedLater: true },
+    { ...BLUES, addedLater: true },
   ];
   const playlists = [{ ...FRIDAY, songIds: 7 }];
   const settings = { ...FROZEN.settings, globalTranspose: 'H' };
   const { counts } = await restore(device, fileWith({ songs, playlists, settings }));
 
-  assert.deepEqual(counts, { songsAdded: 1, unreadable: 7 });
-  const { settings: dropped, ...chart } = BLUES;
-  assert.deepEqual(device.book().songs, { [BLUES.id]: { ...chart, addedLater: true } });
+  assert.deepEqual(counts, { songsAdded: 1, unreadable: 6 });
+  assert.deepEqual(device.book().songs, { [BLUES.id]: { ...BLUES, addedLater: true } });
+});
+
+test('an invalid take is counted, and its song keeps the chart and the other takes', async () => {
+  const device = await openDevice();
+  const takes = [{ ...BLUES.takes[0], id: '../../book' }, ...BLUES.takes];
+  const { counts } = await restore(device, fileWith({ songs: [{ ...BLUES, takes }] }));
+  assert.equal(counts.unreadable, 1);
+  assert.deepEqual(device.book().songs[BLUES.id], BLUES);
+});
+
+test('invalid song settings are counted, and the song keeps its chart', async () => {
+  const device = await openDevice();
+  const { settings, ...expectedSong } = BLUES;
+  const songs = [{ ...BLUES, settings: { ...settings, tempo: 0 } }];
+  const { counts } = await restore(device, fileWith({ songs }));
+  assert.equal(counts.unreadable, 1);
+  assert.deepEqual(device.book().songs[BLUES.id], expectedSong);
 });
 
 test('a song deleted elsewhere leaves the playlists made here, and its takes go', async () => {
