@@ -25,7 +25,8 @@
       <p>
         When you press Backup now, it stores your songs, playlists and settings, the names and dates
         of your recordings and, if you have switched that on, their sound. While you are signed in,
-        the screens that offer a backup ask the server whether it can be reached.
+        the screens that offer a backup ask the server whether it can be reached, and the Account
+        screen asks how much room is left.
       </p>
       <h2>Who can see a backup</h2>
       <p>

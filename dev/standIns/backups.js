@@ -1,3 +1,5 @@
+const QUOTA_BYTES = 2 ** 31;
+
 const newest = (stored, sent) => (!stored || sent?.updatedAt > stored.updatedAt ? sent : stored);
 
 /**
@@ -26,6 +28,11 @@ export function createStandInBackups(takeFiles, copyOf) {
     },
 
     listRecordings: async () => [...recordings.keys()],
+
+    fetchUsage: async () => ({
+      usedBytes: [...recordings.values()].reduce((sum, { size }) => sum + size, 0),
+      quotaBytes: QUOTA_BYTES,
+    }),
 
     async sendRecording(_session, id) {
       recordings.set(id, await copyOf(await takeFiles.fileOf(id)));

@@ -20,15 +20,14 @@ export default function BackupScreen() {
       <PageScroll>
         <BookStatus />
         <Group title={t('backup.online.title')} note={t('backup.online.note')}>
-          <ServerBackup>
-            <SwitchRow
-              icon={Mic}
-              label={t('backup.online.recordings')}
-              detail={t('backup.online.recordingsDetail')}
-              value={includesRecordings}
-              onChange={(backUpRecordings) => change({ backUpRecordings })}
-            />
-          </ServerBackup>
+          <ServerBackup />
+          <SwitchRow
+            icon={Mic}
+            label={t('backup.online.recordings')}
+            detail={t('backup.online.recordingsDetail')}
+            value={includesRecordings}
+            onChange={(backUpRecordings) => change({ backUpRecordings })}
+          />
         </Group>
         <FileBackup />
       </PageScroll>

@@ -1,3 +1,6 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readCredentials } from '../../stores/backup/credentials.js';
@@ -5,12 +8,13 @@ import { useAccountCall } from '../../stores/backup/useAccountCall.js';
 import { useBackup, usePreferences, useServices } from '../../stores/hooks.js';
 import Banner from '../common/Banner.js';
 import Button from '../common/Button.js';
-import Group from '../common/Group.js';
 import { useGoBack } from '../common/useGoBack.js';
 import AccountFields from './AccountFields.js';
+import BackupHero from './BackupHero.js';
 import ButtonRow from './ButtonRow.js';
 import FailureBanner from './FailureBanner.js';
 
+const FORM_ICONS = { signIn: CloudUpload, signUp: UserRoundPlus, recover: KeyRound };
 const OTHER_FORMS = { signIn: ['signUp', 'recover'], signUp: ['signIn'], recover: ['signIn'] };
 
 /** `form` is `signIn`, `signUp` or `recover`. What was typed stays when it changes. */
@@ -24,7 +28,9 @@ export default function AccountForm({ form, onChangeForm }) {
   const [typed, setTyped] = useState({ ...blank, ...lastAccount });
   const [showsServer, setShowsServer] = useState(typed.address !== defaultServer);
   const [problems, setProblems] = useState({});
-  const { call, error, isPending } = useAccountCall(form);
+  // After the other forms the screen stays open, to show the recovery code.
+  const onSuccess = form === 'signIn' ? goBack : undefined;
+  const { call, error, isPending } = useAccountCall(form, onSuccess);
 
   function handleChange(name, text) {
     setTyped((before) => ({ ...before, [name]: text }));
@@ -34,8 +40,7 @@ export default function AccountForm({ form, onChangeForm }) {
   function handleSubmit() {
     const { fields, problems: found = {} } = readCredentials(form, typed);
     setProblems(found);
-    // The other forms stay, to show the recovery code.
-    if (fields) call(fields, { onSuccess: () => form === 'signIn' && goBack() });
+    if (fields) call(fields);
   }
 
   function handleChangeForm(other) {
@@ -51,17 +56,23 @@ export default function AccountForm({ form, onChangeForm }) {
 
   return (
     <>
-      {wasSignedOut && <Banner message={t('backup.failures.signedOut')} />}
-      <Group note={t(`backup.forms.${form}.note`)}>
-        <AccountFields
-          form={form}
-          typed={typed}
-          problems={problems}
-          showsServer={showsServer}
-          onChange={handleChange}
-          onSubmit={handleSubmit}
+      {wasSignedOut && form === 'signIn' ? (
+        <Banner message={t('backup.failures.signedOut')} />
+      ) : (
+        <BackupHero
+          icon={FORM_ICONS[form]}
+          title={t(`backup.forms.${form}.headline`)}
+          lines={[t(`backup.forms.${form}.note`)]}
         />
-      </Group>
+      )}
+      <AccountFields
+        form={form}
+        typed={typed}
+        problems={problems}
+        showsServer={showsServer}
+        onChange={handleChange}
+        onSubmit={handleSubmit}
+      />
       {error && <FailureBanner failure={error} onRetry={handleSubmit} />}
       <Button label={t(`backup.forms.${form}.title`)} busy={isPending} onPress={handleSubmit} />
       <ButtonRow buttons={links} disabled={isPending} />

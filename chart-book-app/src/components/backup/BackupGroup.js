@@ -12,15 +12,14 @@ export default function BackupGroup() {
   const lastBackup = useLastBackupText();
   return (
     <Group title={t('backup.title')} note={lastBackup}>
-      <ServerBackup>
-        <Row
-          leadsOn
-          icon={FolderArchive}
-          label={t('backup.more.label')}
-          detail={t('backup.more.detail')}
-          onPress={() => navigation.navigate('Backup')}
-        />
-      </ServerBackup>
+      <ServerBackup />
+      <Row
+        leadsOn
+        icon={FolderArchive}
+        label={t('backup.more.label')}
+        detail={t('backup.more.detail')}
+        onPress={() => navigation.navigate('Backup')}
+      />
     </Group>
   );
 }

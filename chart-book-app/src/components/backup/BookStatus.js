@@ -1,41 +1,27 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants/look.js';
-import { usePreferences, useSongs } from '../../stores/hooks.js';
-import Hero from '../common/Hero.js';
-import Words from '../common/Words.js';
+import { usePlaylists, usePreferences, useSongs } from '../../stores/hooks.js';
+import BackupHero from './BackupHero.js';
 import { useLastBackupText } from './useLastBackupText.js';
 
 export default function BookStatus() {
   const { t } = useTranslation();
   const lastBackupAt = usePreferences((state) => state.lastBackupAt);
   const lastBackup = useLastBackupText();
-  const entries = useSongs((state) => state.entries);
-  const songs = [...entries.values()].filter((entry) => entry.record);
-  const changed = lastBackupAt ? songs.filter((song) => song.updatedAt > lastBackupAt) : [];
-  const Icon = lastBackupAt && !changed.length ? ShieldCheck : ShieldAlert;
+  const songs = [...useSongs((state) => state.entries).values()].filter((entry) => entry.record);
+  const playlists = usePlaylists((state) => state.list);
+
+  const changes = Object.entries({ songs, playlists }).flatMap(([collection, items]) => {
+    const count = lastBackupAt ? items.filter((item) => item.updatedAt > lastBackupAt).length : 0;
+    return count ? [t(`backup.changedSince.${collection}`, { count })] : [];
+  });
 
   return (
-    <Hero style={styles.status}>
-      <View style={styles.texts}>
-        <Words look="heading">{t('common.songs', { count: songs.length })}</Words>
-        <Words look="secondary" color={colors.text}>
-          {lastBackup}
-        </Words>
-        {changed.length > 0 && (
-          <Words look="secondary" color={colors.text}>
-            {t('backup.changedSince', { count: changed.length })}
-          </Words>
-        )}
-      </View>
-      <Icon color={colors.text} size={40} strokeWidth={1.5} />
-    </Hero>
+    <BackupHero
+      icon={lastBackupAt && !changes.length ? ShieldCheck : ShieldAlert}
+      title={t('common.songs', { count: songs.length })}
+      lines={[lastBackup, ...changes]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  texts: { flex: 1, gap: 2 },
-});

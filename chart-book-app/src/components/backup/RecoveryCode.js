@@ -7,10 +7,12 @@ import Button from '../common/Button.js';
 import Group from '../common/Group.js';
 import { useGoBack } from '../common/useGoBack.js';
 import Words from '../common/Words.js';
+import { useIsNarrow } from './useIsNarrow.js';
 
 export default function RecoveryCode({ code }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const codeLook = useIsNarrow() ? 'strong' : 'subheading';
   const { clipboard } = useServices();
   const { notices } = useStores();
   const forgetRecoveryCode = useBackup((state) => state.forgetRecoveryCode);
@@ -29,7 +31,7 @@ export default function RecoveryCode({ code }) {
   return (
     <>
       <Group title={t('backup.code.title')} note={t('backup.code.note')}>
-        <Words selectable look="subheading" color={colors.teal} style={styles.code}>
+        <Words selectable look={codeLook} color={colors.teal} style={styles.code}>
           {code}
         </Words>
         <Button kind="secondary" icon={Copy} label={t('backup.code.copy')} onPress={handleCopy} />
@@ -43,10 +45,8 @@ const styles = StyleSheet.create({
   code: {
     marginVertical: space.sm,
     paddingVertical: space.lg,
-    paddingHorizontal: space.sm,
     borderRadius: radius.row,
     backgroundColor: colors.page,
     textAlign: 'center',
-    letterSpacing: 1,
   },
 });

@@ -13,9 +13,10 @@ import Words from '../common/Words.js';
 import ButtonRow from './ButtonRow.js';
 import JobProgress from './JobProgress.js';
 import JobResult from './JobResult.js';
+import { useIsNarrow } from './useIsNarrow.js';
 
-/** The account, Backup now and Restore, and how the latest of them went. Children go in between. */
-export default function ServerBackup({ children }) {
+/** The account, Backup now and Restore, and how the latest of them went. */
+export default function ServerBackup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -23,6 +24,8 @@ export default function ServerBackup({ children }) {
   const session = useBackup((state) => state.session);
   const { isOnline, isReachable } = useConnection(isFocused);
   const { latest, isRunning, start } = useBackupJob(session?.token ?? 'nobody');
+  // Without their icons, the two buttons share one row on a small phone.
+  const hasIcons = !useIsNarrow();
   const isConnected = isOnline && isReachable;
 
   useEffect(
@@ -45,14 +48,17 @@ export default function ServerBackup({ children }) {
         detail={session ? session.email : t('backup.account.purpose')}
         onPress={handleAccount}
       />
-      {children}
       <ButtonRow
         disabled={!isConnected || isRunning}
         buttons={[
-          { label: t('backup.backUp'), icon: CloudUpload, onPress: handleJob('backUp') },
+          {
+            label: t('backup.backUp'),
+            icon: hasIcons && CloudUpload,
+            onPress: handleJob('backUp'),
+          },
           {
             label: t('backup.restore'),
-            icon: CloudDownload,
+            icon: hasIcons && CloudDownload,
             kind: 'secondary',
             onPress: handleJob('restore'),
           },

@@ -14,8 +14,11 @@ export default {
   backUp: 'Backup now',
   restore: 'Restore',
   lastBackup: `Last backup: ${WHEN}`,
-  noBackup: 'No backup from this device yet',
-  ...counted('changedSince', 'song has changed since', 'songs have changed since'),
+  noBackup: 'No online backup from this device yet',
+  changedSince: {
+    ...counted('songs', 'song has changed since', 'songs have changed since'),
+    ...counted('playlists', 'playlist has changed since', 'playlists have changed since'),
+  },
   offline: 'This device is offline.',
   serverSilent: 'The server is not answering. Shedbook keeps trying it.',
   stayDeleted: 'Left out, because you have deleted them since:',
@@ -79,8 +82,8 @@ export default {
     ),
     ...counted(
       'unreadable',
-      'item could not be read. It may need a newer Shedbook.',
-      'items could not be read. They may need a newer Shedbook.'
+      'item could not be read. It is damaged or needs a newer Shedbook.',
+      'items could not be read. They are damaged or need a newer Shedbook.'
     ),
     settings: 'Settings updated',
   },
@@ -124,21 +127,29 @@ export default {
       'Its backup and recordings are erased from the server for good. The book on this device stays.',
     deleted: 'Account deleted',
   },
+  quota: {
+    title: 'Room for recordings',
+    used: '{{usedMb, number}} MB of {{quotaMb, number}} MB used',
+    unknown: 'The server could not be asked just now.',
+  },
   forms: {
     signIn: {
       title: 'Sign in',
       link: 'Back to sign in',
-      note: 'Back up your book, and bring it to your other devices. All else works without an account.',
+      headline: 'Keep your book safe',
+      note: 'Back it up, and bring it to your other devices.',
     },
     signUp: {
       title: 'Create account',
       link: 'Create an account',
-      note: 'Your e-mail only names the account. Shedbook never writes to it.',
+      headline: 'Only for backup',
+      note: 'Your e-mail just names the account. Shedbook never writes to it.',
     },
     recover: {
       title: 'Reset password',
       link: 'Forgot password?',
-      note: 'Enter the recovery code that you saved. Your other devices will be signed out.',
+      headline: 'Use your recovery code',
+      note: 'Your backup stays. Your other devices will be signed out.',
     },
   },
   fields: {

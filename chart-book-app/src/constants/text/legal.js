@@ -12,7 +12,7 @@ export default {
       [
         'With an account',
         'The server that you sign in to keeps your e-mail address, and one-way hashes of your password, your recovery code and each sign-in. It sends no e-mail.',
-        'When you press Backup now, it stores your songs, playlists and settings, the names and dates of your recordings and, if you have switched that on, their sound. While you are signed in, the screens that offer a backup ask the server whether it can be reached.',
+        'When you press Backup now, it stores your songs, playlists and settings, the names and dates of your recordings and, if you have switched that on, their sound. While you are signed in, the screens that offer a backup ask the server whether it can be reached, and the Account screen asks how much room is left.',
       ],
       [
         'Who can see a backup',

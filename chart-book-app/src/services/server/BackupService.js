@@ -9,6 +9,7 @@ const items = z.custom(Array.isArray);
 const StoredBook = z.looseObject({ songs: items, playlists: items });
 const Receipt = z.object({ changed: z.number() });
 const RecordingList = z.object({ recordings: z.array(z.object({ id: z.string() })) });
+const Usage = z.object({ usedBytes: z.number(), quotaBytes: z.number() });
 
 const recordingPath = (id) => `/backup/recordings/${encodeURIComponent(id)}`;
 
@@ -41,6 +42,11 @@ export const createBackupService = (takeFiles, transfers) => ({
     const options = { expects: RecordingList, signal };
     const { data } = await callServer(session, 'GET', '/backup/recordings', options);
     return data.recordings.map(({ id }) => id);
+  },
+
+  async fetchUsage(session, signal) {
+    const options = { expects: Usage, signal };
+    return (await callServer(session, 'GET', '/backup/recordings', options)).data;
   },
 
   async sendRecording(session, id, onProgress, signal) {

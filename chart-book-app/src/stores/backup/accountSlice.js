@@ -1,7 +1,12 @@
 import { parseOrNull } from '../../services/server/failures.js';
 import { isSame } from './mergeItems.js';
 
-export function createAccountSlice({ accounts, vault }, { notices, preferences }, set, get) {
+export function createAccountSlice(
+  { accounts, backups, vault },
+  { notices, preferences },
+  set,
+  get
+) {
   const enterBy = (method) => async (fields) => {
     const { token, recoveryCode = null } = await accounts[method](fields);
     const account = { address: fields.address, email: fields.email };
@@ -18,6 +23,16 @@ export function createAccountSlice({ accounts, vault }, { notices, preferences }
     get().cancel();
     await vault.clear().catch(() => {});
     set({ session: null, recoveryCode: null, wasSignedOut });
+  }
+
+  /** Runs `request(session)`, and ends the session if the server rejects its token. */
+  async function callWithSession(request) {
+    try {
+      return await request(get().session);
+    } catch (failure) {
+      await get().noticeRefusal(failure);
+      throw failure;
+    }
   }
 
   vault
@@ -48,13 +63,10 @@ export function createAccountSlice({ accounts, vault }, { notices, preferences }
       });
     },
 
+    fetchUsage: (signal) => callWithSession((session) => backups.fetchUsage(session, signal)),
+
     async deleteAccount(password) {
-      try {
-        await accounts.deleteAccount(get().session, password);
-      } catch (failure) {
-        await get().noticeRefusal(failure);
-        throw failure;
-      }
+      await callWithSession((session) => accounts.deleteAccount(session, password));
       await preferences.getState().change({ backupAccount: null, lastBackupAt: null });
       await forgetSession();
       notices.getState().show('backup.account.deleted');

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_WIDTH = 360;
+
+export const useIsNarrow = () => useWindowDimensions().width < NARROW_WIDTH;
