@@ -1,4 +1,6 @@
 import concurrently from 'concurrently';
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { DEV_LOGIN } from './login.js';
 
 const port = process.env.PORT || '3000';
@@ -13,6 +15,11 @@ const server = {
   command: 'node dev/server.js',
   env: { PORT: port, HOST: '127.0.0.1', LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
 };
+
+// Expo serves static files, such as the legal pages, only from inside its own project.
+cpSync(join(import.meta.dirname, '../chart-book-app/public'), join(import.meta.dirname, 'public'), {
+  recursive: true,
+});
 
 console.log(
   address
