@@ -8,7 +8,7 @@ import { clockTime } from '../../utils/clockTime.js';
 export function lengthRow(format, seconds, t) {
   const length = clockTime(seconds);
   const audio = AUDIO_FORMATS[format];
-  const megabytes = audio && (seconds * audio.bytesPerSecond) / MEGABYTE;
+  const megabytes = audio && Number(((seconds * audio.bytesPerSecond) / MEGABYTE).toPrecision(2));
   return [
     t('exporting.facts.length'),
     audio ? t('exporting.facts.lengthAndSize', { length, megabytes }) : length,

@@ -28,7 +28,7 @@ export default function TakeMixControls({ songId, takeId }) {
     onRelease: (value) => keep({ [field]: value }),
     style: styles.fill,
   });
-  const offsetText = t('takes.timingValue', { offset: offsetMs });
+  const offsetText = t('takes.timingValue', { sign: offsetMs > 0 ? '+' : '', offset: offsetMs });
 
   return (
     <>

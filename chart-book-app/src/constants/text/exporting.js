@@ -33,7 +33,7 @@ export default {
     risingTempo: 'Tempo rises',
     changingKey: 'Key changes',
     length: 'Length',
-    lengthAndSize: '{{length}} · about {{megabytes, number(maximumSignificantDigits: 2)}} MB',
+    lengthAndSize: '{{length}} · about {{megabytes, number}} MB',
   },
   refusal: {
     noSongs: 'This playlist has no songs to export.',

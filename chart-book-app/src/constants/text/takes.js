@@ -60,7 +60,8 @@ export default {
     action: 'Back to the chart',
   },
   elsewhere: 'Not on this device',
-  madeAt: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
+  madeAt:
+    '{{date, datetime(year: numeric; month: short; day: numeric; hour: numeric; minute: 2-digit)}}',
   play: 'Play {{name}}',
   pause: 'Pause {{name}}',
   position: 'Position in {{name}}',
@@ -71,7 +72,7 @@ export default {
   band: 'Band',
   you: 'You',
   timing: 'Timing offset',
-  timingValue: '{{offset, number(signDisplay: exceptZero)}} ms',
+  timingValue: '{{sign}}{{offset}} ms',
   timingHint: 'Raise it if you sound late. New takes start from here.',
   renameTitle: 'Rename take',
   deleteTitle: 'Delete {{name}}?',

@@ -15,9 +15,9 @@ const line = (entry) => utf8(`${JSON.stringify(entry)}\n`);
 
 export const headLine = (head) => line({ version: TAKE_VERSION, ...head });
 
-function packNote({ role, sound, pitch, velocity, time, duration, touch }) {
+function packNote({ role, sound, pitch, velocity, time, duration, gainDb = 0, touch }) {
   const packed = [role, sound, pitch, velocity, toMicroseconds(time), toMicroseconds(duration)];
-  return touch ? [...packed, touch] : packed;
+  return touch ? [...packed, gainDb, touch] : [...packed, gainDb];
 }
 
 /** `lead` is how many seconds into the microphone's sound the band's own time began. */
@@ -42,13 +42,14 @@ function steadyLeads(leads) {
   return stretches.flatMap((stretch) => stretch.fill(median(stretch)));
 }
 
-const unpackNote = ([role, sound, pitch, velocity, time, duration, touch], lead) => ({
+const unpackNote = ([role, sound, pitch, velocity, time, duration, gainDb, touch], lead) => ({
   role,
   sound,
   pitch,
   velocity,
   time: time + lead,
   duration,
+  gainDb,
   touch,
 });
 

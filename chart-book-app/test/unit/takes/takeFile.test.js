@@ -27,7 +27,10 @@ test('a version 1 file gives its band notes and mixer', async () => {
   assert.deepEqual(bars, [
     {
       mixer: { bass: { volume: 65, muted: false } },
-      notes: [{ ...NOTE, time: 0.003, touch: 'muted' }],
+      notes: [
+        { ...NOTE, time: 0.003, gainDb: -2.5, touch: 'muted' },
+        { ...NOTE, time: 0.006, gainDb: 0, touch: undefined },
+      ],
     },
   ]);
 });
