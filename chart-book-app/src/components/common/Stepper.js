@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/look.js';
 import { clamp } from '../../music/limits.js';
-import IconButton from './IconButton.js';
+import RepeatingButton from './RepeatingButton.js';
 import Words from './Words.js';
 
 /** A number between − and +, within `range`. Children take the place of the number. */
@@ -21,7 +21,7 @@ export default function Stepper({
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={label} style={[styles.stepper, style]}>
-      <IconButton
+      <RepeatingButton
         icon={Minus}
         label={t('common.decrease', { name: label })}
         disabled={value <= range.min}
@@ -32,7 +32,7 @@ export default function Stepper({
           {text}
         </Words>
       )}
-      <IconButton
+      <RepeatingButton
         icon={Plus}
         label={t('common.increase', { name: label })}
         disabled={value >= range.max}
