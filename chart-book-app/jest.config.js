@@ -16,6 +16,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
+  // Global lookups are slow in Jest's sandbox, and the renderer calls Math for every sample.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${COMPILED.join('|')}))`,
