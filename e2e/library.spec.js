@@ -24,6 +24,15 @@ async function openLibrary(page) {
   await page.goto('/');
 }
 
+async function openLibraryAtLetter(page, targetLetter) {
+  const titles = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>
+    [1, 2, 3, 4].map((suffix) => `${letter}${suffix}`)
+  );
+  await seedBook(page, { songs: titles.map((title) => plainSong('C', { title })) });
+  await page.goto('/');
+  await shownText(control(page, 'slider', 'Jump to letter'), targetLetter).click({ force: true });
+}
+
 async function openPlaylist(page) {
   const { playlistIds } = await seedBook(page, {
     songs: SONGS,
@@ -94,13 +103,16 @@ test('the Recent filter lists opened songs', async ({ page }) => {
 });
 
 test('the alphabet index scrolls to a letter', async ({ page }) => {
-  const titles = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap((letter) =>
-    [1, 2, 3, 4].map((suffix) => `${letter}${suffix}`)
-  );
-  await seedBook(page, { songs: titles.map((title) => plainSong('C', { title })) });
-  await page.goto('/');
-  await shownText(control(page, 'slider', 'Jump to letter'), 'T').click({ force: true });
+  await openLibraryAtLetter(page, 'T');
   await expect(button(page, 'T1')).toBeInViewport();
+});
+
+test('the Library keeps its scroll position behind a chart and another tab', async ({ page }) => {
+  await openLibraryAtLetter(page, 'T');
+  await pressEach(page, 'T2', 'Back');
+  await openTab(page, 'Settings');
+  await openTab(page, 'Library');
+  await expect(button(page, 'T2')).toBeInViewport();
 });
 
 test('selected songs are duplicated', async ({ page }) => {

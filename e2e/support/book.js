@@ -16,6 +16,9 @@ function storeInBrowser(pairs) {
   });
 }
 
+/** Writes raw `[key, value]` pairs to the app's IndexedDB store. */
+export const writeStoredValues = (page, pairs) => page.evaluate(storeInBrowser, pairs);
+
 /**
  * Gives the browser a stored book before the app is opened. Each of `songs` is a Song, with its
  * `settings` if any; each of `playlists` is `{name, songs}`, where `songs` are places in that list.
@@ -45,7 +48,7 @@ export async function seedBook(page, { songs = [], playlists = [], preferences }
     times: 1,
   });
   await page.goto('/blank');
-  await page.evaluate(storeInBrowser, [...keyValue.values]);
+  await writeStoredValues(page, [...keyValue.values]);
   return { songIds, playlistIds };
 }
 

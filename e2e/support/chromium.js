@@ -5,6 +5,7 @@ export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 export const PHONE_ON_SIDE = { width: 844, height: 390 };
 export const TABLET = { width: 1024, height: 768 };
+export const VIEWPORTS = [SMALL_PHONE, PHONE, PHONE_ON_SIDE, TABLET];
 
 function findChromium() {
   const path =

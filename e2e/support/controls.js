@@ -18,3 +18,5 @@ export async function pressEach(scope, ...names) {
 }
 
 export const typeInto = (scope, name, text) => control(scope, 'textbox', name).fill(text);
+
+export const toggleSwitch = (scope, name) => control(scope, 'switch', name).click();
