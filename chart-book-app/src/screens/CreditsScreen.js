@@ -5,7 +5,7 @@ import Group from '../components/common/Group.js';
 import Page from '../components/common/Page.js';
 import PageScroll from '../components/common/PageScroll.js';
 
-const SECTIONS = ['sounds', 'fonts', 'shapes', 'aac'];
+const SECTIONS = ['sounds', 'fonts', 'shapes', 'icons', 'aac'];
 const SOFT_LINE_BREAK = /([^\n])\n(?!\n)/g;
 
 export default function CreditsScreen() {

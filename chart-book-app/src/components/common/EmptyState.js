@@ -4,16 +4,13 @@ import PageScroll from './PageScroll.js';
 import { useScreenShape } from './useScreenShape.js';
 import Words from './Words.js';
 
-// Below this window height the icon is omitted so that the actions fit without scrolling.
-const ICON_MIN_HEIGHT = 640;
-
 /** Fills a screen that has nothing to show. Its children are what to do next. */
 export default function EmptyState({ icon: Icon, title, message, children }) {
-  const { height, isShort } = useScreenShape();
+  const { isShort } = useScreenShape();
   return (
     <PageScroll>
       <View style={[styles.middle, isShort && styles.fullWidth]}>
-        {height >= ICON_MIN_HEIGHT && (
+        {Icon && !isShort && (
           <View style={styles.disc}>
             <Icon color={colors.violetText} size={32} />
           </View>

@@ -8,12 +8,12 @@ import Words from './Words.js';
 
 const SHOWN_MS = 3000;
 const FAILURE_SHOWN_MS = 8000;
-const ABOVE_BARS = 140;
 
+/** Shows the current notice at the top of the window, where the keyboard cannot cover it. */
 export default function NoticeHost() {
   const { t } = useTranslation();
   const id = useId();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const addHost = useNotices((state) => state.addHost);
   const dismiss = useNotices((state) => state.dismiss);
   const notice = useNotices((state) => (state.hosts.at(-1) === id ? state.notice : null));
@@ -30,16 +30,18 @@ export default function NoticeHost() {
 
   if (!notice) return null;
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_BARS }]}>
+    <View style={[styles.container, { top: top + space.sm }]}>
       <View role="alert" style={[styles.notice, notice.isFailure && styles.failure]}>
-        <Words>{text}</Words>
+        <Words look="strong" color={colors.page}>
+          {text}
+        </Words>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     left: space.md,
     right: space.md,
@@ -51,9 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 12,
     borderRadius: radius.row,
-    borderWidth: 1,
-    borderColor: colors.teal,
-    backgroundColor: colors.row,
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
   },
-  failure: { borderColor: colors.danger },
+  failure: { backgroundColor: colors.dangerText },
 });

@@ -10,6 +10,9 @@ import ActionCard from '../common/ActionCard.js';
 import EmptyState from '../common/EmptyState.js';
 import { useScreenShape } from '../common/useScreenShape.js';
 
+// Below this window height the icon is omitted so that the actions fit without scrolling.
+const ICON_MIN_HEIGHT = 640;
+
 const ACTIONS = [
   { screen: 'Editor', icon: Plus, color: colors.violetText },
   { screen: 'Import', icon: Download, color: colors.teal },
@@ -19,10 +22,10 @@ const ACTIONS = [
 export default function EmptyLibrary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isShort } = useScreenShape();
+  const { height, isShort } = useScreenShape();
   return (
     <EmptyState
-      icon={Library}
+      icon={height >= ICON_MIN_HEIGHT ? Library : undefined}
       title={t('library.empty.title')}
       message={t('library.empty.message')}
     >

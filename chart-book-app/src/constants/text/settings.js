@@ -47,6 +47,7 @@ export default {
         title: 'Chord shapes',
         text: 'The familiar guitar and ukulele shapes come from chords-db, copyright © 2016 David Rubert, under the MIT licence whose terms are given below.',
       },
+      icons: { title: 'Icons', text: 'The icons are from Lucide, under the ISC licence.' },
       aac: {
         title: 'AAC',
         text: 'The encoder’s code tables and band edges are those of the standard, ISO/IEC 14496-3.',
