@@ -1,31 +1,51 @@
 import { chordText } from '../theory/chords.js';
+import { stepInKey } from '../theory/scales/harmony.js';
 import { localKeys } from '../theory/scales/localKeys.js';
 import { meterOf } from './meter.js';
 import { playOrder } from './playOrder.js';
 import { soundingChords } from './soundingChords.js';
 
 /**
- * @typedef {object} Change A chord where it starts, with the place in the tune that scalesFor takes.
+ * A chord where it starts. It is also the HarmonicContext that scalesFor takes.
+ * @typedef {import('../theory/scales/preferredScales.js').HarmonicContext} Change
  * @property {import('./song.js').Chord} chord
  * @property {string} symbol
- * @property {string} key The key of the moment.
- * @property {import('./song.js').Chord} [next] The next chord on another root.
- * @property {number} [step] Its measure's place in the order.
+ * @property {number} [step] The index of its measure in the play order.
  * @property {number} [beat]
+ * @property {number[]} measures The index of each written measure that it sounds in.
  */
 
-function inContext(changes, homeKey) {
+const MIN_MODAL_TONIC_MEASURES = 4;
+
+/** For each of `chords`, the nearest earlier chord on another root. The sequence is cyclic. */
+function findPreviousChords(chords) {
+  let previous = chords.findLast(({ root }) => root !== chords[0].root);
+  return chords.map((chord, index) => {
+    if (index > 0 && chords[index - 1].root !== chord.root) previous = chords[index - 1];
+    return previous;
+  });
+}
+
+function addHarmonicContext(changes, homeKey) {
   const chords = changes.map(({ chord }) => chord);
-  // The form goes round, so its last chord leads to its first.
-  let next = chords.find(({ root }) => root !== chords.at(-1).root);
+  const previousChords = findPreviousChords(chords);
+  const nextChords = findPreviousChords([...chords].reverse()).reverse();
+  const nextByChord = new Map(chords.map((chord, index) => [chord, nextChords[index]]));
+  // The form repeats, so a cadence can span its end and its start.
   const turnaround = chords.slice(-2);
-  const keys = localKeys(turnaround.concat(chords, next ?? []), homeKey).slice(turnaround.length);
-  const placed = [];
-  for (let at = changes.length - 1; at >= 0; at--) {
-    if (chords[at + 1] && chords[at + 1].root !== chords[at].root) next = chords[at + 1];
-    placed.push({ ...changes[at], key: keys[at], next });
-  }
-  return placed.reverse();
+  const keys = localKeys(turnaround.concat(chords, nextChords.at(-1) ?? []), homeKey);
+  const isModal = changes.some(
+    ({ chord, measures }) =>
+      measures.length >= MIN_MODAL_TONIC_MEASURES && stepInKey(chord, homeKey) === 0
+  );
+  return changes.map((change, index) => ({
+    ...change,
+    key: keys[turnaround.length + index],
+    previous: previousChords[index],
+    next: nextChords[index],
+    afterNext: nextByChord.get(nextChords[index]),
+    isModal,
+  }));
 }
 
 /** @returns {Change[]} Each change of chord as the measures in `order` are played. */
@@ -33,24 +53,32 @@ export function chordChanges(song, order) {
   const bars = soundingChords(song);
   const changes = [];
   order.forEach((measure, step) => {
-    for (const { beat, ...chord } of bars[measure]) {
+    for (const { beat, ...chord } of bars[measure].filter(({ root }) => root)) {
       const symbol = chordText(chord);
-      if (chord.root && symbol !== changes.at(-1)?.symbol)
-        changes.push({ chord, symbol, step, beat });
+      const last = changes.at(-1);
+      if (symbol !== last?.symbol) changes.push({ chord, symbol, step, beat, measures: [measure] });
+      else if (last.measures.at(-1) !== measure) last.measures.push(measure);
     }
   });
-  return inContext(changes, song.key);
+  return addHarmonicContext(changes, song.key);
 }
 
-/** @returns {Change[]} Every measure once, in the order that they are met, then the alternates. */
+/** @returns {Change[]} Every measure as it is first played, then the alternate chords. */
 export function writtenChanges(song) {
-  const order = new Set([...playOrder(song), ...song.measures.keys()]);
+  const order = playOrder(song);
+  const played = new Set(order);
+  const unplayed = [...song.measures.keys()].filter((measure) => !played.has(measure));
+  const fullOrder = [...order, ...unplayed];
+  const firstSteps = new Map(fullOrder.map((measure, step) => [measure, step]).reverse());
+  const firstChanges = chordChanges(song, fullOrder).filter(({ step, measures }) =>
+    measures.some((measure) => firstSteps.get(measure) >= step)
+  );
   const alternates = song.measures
     .flatMap(({ chords }) =>
       chords.flatMap(({ alternate }) => (alternate?.root ? [alternate] : []))
     )
-    .map((chord) => ({ chord, symbol: chordText(chord), key: song.key }));
-  return [...chordChanges(song, [...order]), ...alternates];
+    .map((chord) => ({ chord, symbol: chordText(chord), key: song.key, measures: [] }));
+  return [...firstChanges, ...alternates];
 }
 
 /** The place in `changes` of the chord that is heard on a beat of a PlayedBar. */

@@ -8,6 +8,9 @@ export const toneSet = (pitches, root = 0) =>
 
 export const holdsAll = (tones, wanted) => (tones & wanted) === wanted;
 
+/** False if `quality` is free text whose notes can only be guessed. */
+export const hasKnownTones = ({ quality }) => describeQuality(quality).isExact;
+
 const degreeNumber = (interval) => parseInt(interval, 10);
 
 /** The ninth of an 11 or a 13, and the eleventh of a 13, come with the chord unnamed. */

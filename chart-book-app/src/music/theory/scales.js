@@ -3,7 +3,7 @@ import { definingSemitones, holdsAll, toneSet } from './chordTones.js';
 import { pitchClass } from './pitches.js';
 import { describeQuality } from './qualities.js';
 import { FAMILY_SCALES, SCALE_INTERVALS } from './scales/catalogue.js';
-import { favouriteScales } from './scales/favourites.js';
+import { getPreferredScales } from './scales/preferredScales.js';
 import { familyOf } from './scales/harmony.js';
 
 /**
@@ -17,14 +17,23 @@ const MOST_SUGGESTIONS = 6;
 
 const built = new Map();
 
-/** A double sharp or flat is right in theory, and no help to someone who is playing. */
-const readable = (note) => (note.length > 2 ? Note.simplify(note) : note);
+/**
+ * Double accidentals are always simplified. Cb, Fb, E# and B# are simplified above the root of a
+ * scale that repeats a letter anyway, such as the blues scale.
+ */
+function spellScale(root, intervals) {
+  const notes = intervals.map((interval) => Note.transpose(root, interval));
+  const repeatsLetter = new Set(notes.map((note) => note[0])).size < notes.length;
+  return notes.map((note) =>
+    note.length > 2 || (repeatsLetter && note !== root) ? Note.simplify(note) : note
+  );
+}
 
 function scaleOn(root, name) {
   const id = root + name;
   if (!built.has(id)) {
     const intervals = SCALE_INTERVALS[name].split(' ');
-    const notes = intervals.map((interval) => readable(Note.transpose(root, interval)));
+    const notes = spellScale(root, intervals);
     const semitones = intervals.map(Interval.semitones);
     built.set(id, { scale: { name, notes, semitones }, tones: toneSet(semitones) });
   }
@@ -34,18 +43,18 @@ function scaleOn(root, name) {
 /**
  * What to play over a chord. Every scale has the chord's defining notes, and the first has all of
  * its notes wherever some scale does.
- * @param {{key?: string, next?: object}} [place] The key of the moment, and the next chord that
- *   differs. Without a key, the order is the usual one for the quality.
+ * @param {import('./scales/preferredScales.js').HarmonicContext} [context] Without it, the order is the
+ *   usual one for the quality.
  * @returns {Scale[]} At least one, best first.
  */
-export function scalesFor(chord, { key, next } = {}) {
+export function scalesFor(chord, context) {
   const { root, quality, bass = root } = chord;
   const defining = toneSet(definingSemitones(quality));
   const fitting = (names) =>
     names.map((name) => scaleOn(root, name)).filter(({ tones }) => holdsAll(tones, defining));
 
-  const favourites = key ? favouriteScales(chord, key, next?.root ? next : undefined) : [];
-  const usual = fitting([...new Set([...favourites, ...FAMILY_SCALES[familyOf(chord)]])]);
+  const preferred = context?.key ? getPreferredScales(chord, context) : [];
+  const usual = fitting([...new Set([...preferred, ...FAMILY_SCALES[familyOf(chord)]])]);
   const ranked = usual.length ? usual : fitting(Object.keys(SCALE_INTERVALS));
 
   const written = toneSet(describeQuality(quality).semitones);

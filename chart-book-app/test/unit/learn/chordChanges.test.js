@@ -32,6 +32,21 @@ test('a first ending leads back to the top, and the last chord to the first', ()
   assert.deepEqual(moves, ['D-7>A', 'A7>D', 'D-7>G', 'G7>C', 'C>D']);
 });
 
+test('a repeated measure is listed once, with the successor that it has when played', () => {
+  const changes = writtenChanges(songOf('{ D-7 | N1 A7 } N2 G7 | C Z'));
+  assert.deepEqual(
+    changes.map(({ symbol, next }) => `${symbol}>${next.root}`),
+    ['D-7>A', 'A7>D', 'G7>C', 'C>D']
+  );
+});
+
+test('a change lists every measure that its chord is held through', () => {
+  assert.deepEqual(
+    writtenChanges(songOf('| C | x | C F | G7 |')).map(({ measures }) => measures),
+    [[0, 1, 2], [2], [3]]
+  );
+});
+
 test('the heard chord changes on its own beat, in any meter', () => {
   const bar = { measure: 0, step: 0 };
   assert.deepEqual(

@@ -43,6 +43,21 @@ const PROGRESSIONS = [
     'C',
     'Ab^7 ionian, B7 mixolydian, E^7 ionian, G7 mixolydian, C^7 ionian, Eb7 mixolydian',
   ],
+  [
+    'III7 takes its flat nine when its chain of dominants ends on a minor chord',
+    'C',
+    'C6 ionian, E7 phrygianDominant, A7 phrygianDominant, D-7 dorian, G7 mixolydian',
+  ],
+  [
+    'iii keeps its natural ninth after its own dominant',
+    'C',
+    'C^7 ionian, F#h7 locrian, B7b9 phrygianDominant, E-7 aeolian, F^7 lydian',
+  ],
+  [
+    'a back-door cadence into another key ends on Ionian',
+    'C',
+    'C^7 ionian, C-7 dorian, F7 lydianDominant, G^7 ionian',
+  ],
   ['borrowed chords', 'C', 'C ionian, Ab^7 lydian, Bb lydian, F-6 melodicMinor'],
   ['a modal tune is Dorian', 'D-', 'D-7 dorian, Eb-7 dorian'],
   [
@@ -61,6 +76,15 @@ for (const [name, key, expected] of PROGRESSIONS) {
     assert.equal(choices.join(', '), expected);
   });
 }
+
+test('a tonic minor seventh sustained for four bars is Dorian throughout the song', () => {
+  const song = plainSong('C-7|C-7|C-7|C-7|F-7|C-7|G7', { key: 'C-' });
+  const tonics = writtenChanges(song).filter(({ symbol }) => symbol === 'C-7');
+  assert.deepEqual(
+    tonics.map((change) => scalesFor(change.chord, change)[0].name),
+    ['dorian', 'dorian']
+  );
+});
 
 test('every scale holds the defining notes, and the first holds the whole chord', () => {
   const root = fc.constantFrom(...MAJOR_KEYS);
@@ -94,6 +118,7 @@ test('scales are spelled for their root, without double accidentals', () => {
   assert.equal(spelled('Gb^7'), 'Gb Ab Bb Cb Db Eb F');
   assert.equal(spelled('F#-7'), 'F# G# A B C# D# E');
   assert.equal(spelled('Co7'), 'C D Eb F Gb Ab A B');
+  assert.equal(spelled('F7alt'), 'F Gb Ab A B Db Eb');
 });
 
 test('every scale has a name to show', () => {

@@ -15,7 +15,7 @@ export const FOUNDATIONS = {
       'country-waltz',
       'D',
       92,
-      '[ D | D | G | D | D | D | A7 | A7 | D | D7 | G | G | D | A7 | D | D',
+      '[ D | D | G | D | D | D | A7 | A7 | D | D | G | G | D | A7 | D | D',
       '3/4',
     ],
     'minor-key': [

@@ -9,7 +9,11 @@ const ENOUGH_KNOWN = 4;
 const BODY_FRET = 12;
 
 // In units of effort: a shape that players know beats a stranger one that is a little easier.
-const HEAD_STARTS = { openGrip: 6, listedFirst: 3.5, listed: 1.5, searched: 0 };
+// The guitar's familiar shapes are its grips; the ukulele's are those that chords-db lists first.
+const FAMILIARITY_BONUSES = {
+  guitar: { openGrip: 6, listedFirst: 1.75, listed: 1.5, searched: 0 },
+  ukulele: { listedFirst: 3.5, listed: 1.5, searched: 0 },
+};
 const GRIP_EFFORT_PER_FRET = 0.25;
 const LEFT_OUT_TONE_EFFORT = 0.5;
 const ROOTLESS_EFFORT = 2;
@@ -21,14 +25,17 @@ function targetOf(chord, instrument, tones, neededCount) {
   return { allowed, needed, first: instrument === 'guitar' && needed & bass ? bass : allowed };
 }
 
-function rate({ shape, source }, chord, tuning, toneCount) {
+function rateCandidate({ shape, source }, chord, instrument, toneCount) {
+  const tuning = TUNINGS[instrument];
   const sounded = new Set(frettedPitches(shape.frets, tuning).map(mod12));
   const hasRoot = sounded.has(pitchClass(chord.root));
   // A movable grip is learnt once for all keys, so only its place on the neck counts.
   const toHold =
     source === 'movableGrip'
       ? GRIP_EFFORT_PER_FRET * (pressedRange(shape.frets).lowest - 2)
-      : placeEffort(shape.frets, tuning) + handEffort(shape) - HEAD_STARTS[source];
+      : placeEffort(shape.frets, tuning) +
+        handEffort(shape) -
+        FAMILIARITY_BONUSES[instrument][source];
   const leftOut = LEFT_OUT_TONE_EFFORT * (toneCount - sounded.size);
   return { shape, hasRoot, effort: toHold + leftOut + (hasRoot ? 0 : ROOTLESS_EFFORT) };
 }
@@ -59,7 +66,9 @@ export function frettedShapes(chord, instrument) {
   const { tones, neededCount } = tonesByImportance(chord);
   const rated = [];
   const add = (candidates) =>
-    rated.push(...candidates.map((candidate) => rate(candidate, chord, tuning, tones.length)));
+    rated.push(
+      ...candidates.map((candidate) => rateCandidate(candidate, chord, instrument, tones.length))
+    );
 
   // One more tone is given up while nothing can be held, and once if strings are too few anyway.
   const most = Math.min(neededCount, tuning.length);
