@@ -1,8 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, tint } from '../../constants/look.js';
+import { TOUCH_TARGET, colors, radius, space, tint } from '../../constants/look.js';
 import Button from '../common/Button.js';
 import Group from '../common/Group.js';
 import Words from '../common/Words.js';
@@ -27,7 +26,13 @@ export default function AddonCard({ addonId, icon: Icon, color, onUnlock, childr
         <Words look="subheading" role="heading" aria-level={2} style={styles.name}>
           {name}
         </Words>
-        {!isLocked && (
+        {isLocked ? (
+          <Button
+            text={t('learn.addons.unlock')}
+            label={t('learn.addons.unlockPack', { name })}
+            onPress={handleUnlock}
+          />
+        ) : (
           <View role="status" style={styles.unlocked}>
             <CircleCheck color={colors.violetText} size={18} />
             <Words look="secondary" color={colors.violetText}>
@@ -37,21 +42,13 @@ export default function AddonCard({ addonId, icon: Icon, color, onUnlock, childr
         )}
       </View>
       <Words look="secondary">{t(`learn.addons.${addonId}.about`)}</Words>
-      {isLocked && (
-        <Button
-          icon={Lock}
-          text={t('learn.addons.unlockFree')}
-          label={t('learn.addons.unlockPack', { name })}
-          onPress={handleUnlock}
-        />
-      )}
       {children}
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  head: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
   disc: { padding: 9, borderRadius: radius.round },
   name: { flex: 1 },
   unlocked: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

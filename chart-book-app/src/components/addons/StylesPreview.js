@@ -40,5 +40,5 @@ export default function StylesPreview({ addonId }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  chip: { flexGrow: 1, paddingHorizontal: space.sm },
+  chip: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
 });

@@ -16,12 +16,12 @@ export default function UnlockTile({ addonId, isSlim, style }) {
       onPress={unlock}
       style={[styles.tile, isSlim && styles.slim, style]}
     >
-      <Lock color={colors.text} size={16} />
-      <Words maxFontSizeMultiplier={1.1} style={styles.action}>
+      <Lock color={colors.violetText} size={16} />
+      <Words color={colors.violetText} maxFontSizeMultiplier={1.1} style={styles.action}>
         {t(isSlim ? 'learn.addons.unlock' : 'learn.addons.unlockFree')}
       </Words>
       {!isSlim && (
-        <Words look="small" color={colors.text} maxFontSizeMultiplier={1.1} style={styles.offer}>
+        <Words look="small" maxFontSizeMultiplier={1.1} style={styles.offer}>
           {t(`learn.addons.${addonId}.offer`)}
         </Words>
       )}
@@ -38,7 +38,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
     borderRadius: radius.listRow,
-    backgroundColor: colors.violet,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.violetText,
   },
   slim: { flexDirection: 'row', gap: space.xs, paddingHorizontal: 12 },
   action: { fontSize: 14, fontWeight: '600', textAlign: 'center' },

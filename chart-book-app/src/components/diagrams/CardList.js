@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { getCardLayout } from './cardLayout.js';
 import ChordCard from './ChordCard.js';
-import { cardWidth } from './ShapeCard.js';
 import { CARD_GAP } from './stripSize.js';
 
 /** A card for each of `changes`, with the one at `markedAt` lit and kept in view. */
@@ -19,7 +19,7 @@ export default function CardList({
   const screen = useWindowDimensions();
   const list = useRef(null);
   const { isColumn, cardHeight, listWidth } = size;
-  const across = cardWidth(instrument, cardHeight) + CARD_GAP;
+  const across = getCardLayout(instrument, cardHeight).width + CARD_GAP;
   const columns = isColumn ? Math.floor(listWidth / across) : 1;
   const length = isColumn ? cardHeight + CARD_GAP : across;
   const markedLine = Math.floor(Math.max(0, markedAt) / columns);
@@ -60,11 +60,13 @@ export default function CardList({
       maxToRenderPerBatch={2}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
+      style={!isColumn && styles.row}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexGrow: 0 },
   inRow: { marginRight: CARD_GAP },
   inColumn: { marginRight: CARD_GAP, marginBottom: CARD_GAP },
 });

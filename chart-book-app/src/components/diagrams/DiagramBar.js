@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { hasKnownTones } from '../../music/theory/chordTones.js';
 import UnlockTile from '../addons/UnlockTile.js';
 import { SHAPE_ADDONS, useAddon } from '../addons/useAddon.js';
 import CardList from './CardList.js';
@@ -16,7 +17,7 @@ export default function DiagramBar({ study, instrument, shift, size }) {
     <View style={size.isColumn ? styles.column : styles.row}>
       <View style={size.isColumn ? styles.buttonsAbove : styles.buttonsBeside}>
         <InstrumentButton instrument={instrument} />
-        {!isLocked && (
+        {!isLocked && hasKnownTones(current.chord) && (
           <VariationButton chord={current.chord} instrument={instrument} shift={shift} />
         )}
         {isLocked && size.isColumn && <UnlockTile addonId={addonId} isSlim />}
@@ -36,9 +37,9 @@ export default function DiagramBar({ study, instrument, shift, size }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: CARD_GAP },
+  row: { flexDirection: 'row' },
   column: { flex: 1, gap: CARD_GAP },
-  buttonsBeside: { gap: CARD_GAP },
+  buttonsBeside: { gap: CARD_GAP, marginRight: CARD_GAP },
   buttonsAbove: { flexDirection: 'row', gap: CARD_GAP, marginRight: CARD_GAP },
-  unlock: { width: '28%', marginRight: CARD_GAP },
+  unlock: { flex: 1, minWidth: 84, maxWidth: 200, marginRight: CARD_GAP },
 });

@@ -7,7 +7,7 @@ export default function DiagramLabel({ x, y, size, color, children }) {
       x={x}
       y={y + size * 0.36}
       fill={color}
-      fontFamily="sans-serif"
+      fontFamily="System"
       fontSize={size}
       fontWeight="bold"
       textAnchor="middle"

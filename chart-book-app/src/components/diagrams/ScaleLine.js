@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, colors, space } from '../../constants/look.js';
+import { hasKnownTones } from '../../music/theory/chordTones.js';
 import { scalesFor } from '../../music/theory/scales.js';
 import UnlockTile from '../addons/UnlockTile.js';
 import { useAddon } from '../addons/useAddon.js';
@@ -13,7 +14,15 @@ import IconButton from '../common/IconButton.js';
 import Touchable from '../common/Touchable.js';
 import Words from '../common/Words.js';
 import ScaleSheet from './ScaleSheet.js';
+import { CARD_GAP } from './stripSize.js';
 import { printedNotes, scaleTitle } from './wording.js';
+
+function describeScale(change, isLocked, t) {
+  if (!hasKnownTones(change.chord)) return { title: t('learn.strip.unknownChord') };
+  if (isLocked) return { title: t('learn.strip.scaleLocked') };
+  const [scale] = scalesFor(change.chord, change);
+  return { title: scaleTitle(scale, t), detail: printedNotes(scale.notes) };
+}
 
 /** The first choice for the current chord. While locked, it keeps to the song's opening chords. */
 export default function ScaleLine({ study, hasSteppers }) {
@@ -22,11 +31,8 @@ export default function ScaleLine({ study, hasSteppers }) {
   // The sheet stays on the chord that was tapped while the band moves on.
   const [opened, setOpened] = useState(null);
   const { current, previewed, isPlaying, stepBy } = study;
-  const isShown = !isLocked || previewed.some(({ symbol }) => symbol === current.symbol);
-  const [scale] = scalesFor(current.chord, current);
-  const [title, detail] = isShown
-    ? [scaleTitle(scale, t), printedNotes(scale.notes)]
-    : [t('learn.strip.scaleLocked'), ''];
+  const isPreviewed = previewed.some(({ symbol }) => symbol === current.symbol);
+  const { title, detail } = describeScale(current, isLocked && !isPreviewed, t);
 
   return (
     <View style={styles.line}>
@@ -83,5 +89,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   steppers: { flexDirection: 'row' },
-  unlock: { margin: space.xs },
+  unlock: { marginVertical: space.xs, marginHorizontal: CARD_GAP },
 });

@@ -16,11 +16,17 @@ function soundingShift({ displayKey, soundingKey, settings }) {
   return upward > settings.capo ? upward - 12 : upward;
 }
 
-export default function StudyPanel({ open, displayKey, showDiagrams, showScales }) {
+export default function StudyPanel({
+  open,
+  displayKey,
+  selectedMeasure,
+  showDiagrams,
+  showScales,
+}) {
   const { t } = useTranslation();
   const instrument = usePreferences((state) => state.diagramInstrument);
   const size = stripSize(useScreenShape());
-  const study = useStudy(open, displayKey);
+  const study = useStudy(open, displayKey, selectedMeasure);
   return (
     <View style={[styles.panel, size.isColumn && { width: size.columnWidth }]}>
       {!study.current && <Words look="secondary">{t('learn.strip.noChords')}</Words>}

@@ -1,5 +1,5 @@
 import { space } from '../../constants/look.js';
-import { cardWidth } from './ShapeCard.js';
+import { getCardLayout } from './cardLayout.js';
 
 export const CARD_GAP = 6;
 
@@ -9,6 +9,6 @@ const SMALL_PHONE_HEIGHT = 700;
 export function stripSize({ height, isShort, isWide }) {
   const cardHeight = height < SMALL_PHONE_HEIGHT ? 94 : isWide ? 128 : 106;
   const columnCards = isWide ? 3.3 : 2;
-  const listWidth = Math.ceil(columnCards * (cardWidth('guitar', cardHeight) + CARD_GAP));
+  const listWidth = Math.ceil(columnCards * (getCardLayout('guitar', cardHeight).width + CARD_GAP));
   return { isColumn: isShort, cardHeight, listWidth, columnWidth: listWidth + space.sm };
 }

@@ -59,30 +59,45 @@ function firstOfEach(changes) {
   return changes.filter(({ symbol }) => !seen.has(symbol) && seen.add(symbol));
 }
 
+/** An index into `changes`. It resets to the start of `selectedMeasure` when that or `song` changes. */
+function useSelectedChange(changes, song, selectedMeasure) {
+  const [selection, setSelection] = useState({});
+  const selectIndex = useCallback(
+    (index) => setSelection({ song, selectedMeasure, index }),
+    [song, selectedMeasure]
+  );
+  if (selection.song === song && selection.selectedMeasure === selectedMeasure) {
+    return [Math.min(selection.index, changes.length - 1), selectIndex];
+  }
+  const initialIndex = Math.max(
+    0,
+    changes.findIndex(({ measures }) => measures.includes(selectedMeasure))
+  );
+  selectIndex(initialIndex);
+  return [initialIndex, selectIndex];
+}
+
 /**
  * What the strip shows, as Changes in the displayed key: its `cards`, the few `previewed` by a
  * locked pack, and the `current` one, which is the one sounding or else the one last selected.
  */
-export function useStudy(open, displayKey) {
+export function useStudy(open, displayKey, selectedMeasure) {
   const song = useMemo(() => transposeSong(open.song, displayKey), [open.song, displayKey]);
   const written = useMemo(() => writtenChanges(song), [song]);
   const everyChord = useMemo(() => firstOfEach(written), [written]);
   const coming = useComingChanges(open, song);
-  const [selection, setSelection] = useState({});
-  const selectedAt = selection.of === open.song && written[selection.at] ? selection.at : 0;
-
-  const select = useCallback((at) => setSelection({ of: open.song, at }), [open.song]);
+  const [selectedIndex, selectIndex] = useSelectedChange(written, open.song, selectedMeasure);
   const selectChord = useCallback(
-    (chord) => select(written.findIndex(({ symbol }) => symbol === chordText(chord))),
-    [select, written]
+    (chord) => selectIndex(written.findIndex(({ symbol }) => symbol === chordText(chord))),
+    [selectIndex, written]
   );
 
   return {
     isPlaying: coming.length > 0,
     cards: coming.length ? coming : everyChord,
     previewed: everyChord.slice(0, PREVIEWED_CHORDS),
-    current: coming[0] ?? written[selectedAt],
+    current: coming[0] ?? written[selectedIndex],
     selectChord,
-    stepBy: (steps) => select((selectedAt + steps + written.length) % written.length),
+    stepBy: (steps) => selectIndex((selectedIndex + steps + written.length) % written.length),
   };
 }

@@ -1,8 +1,14 @@
+import { printedQuality } from '../../music/chart/layout/chordLettering.js';
 import { chordNotes } from '../../music/theory/chords.js';
 import { mod12, pitchClass, printedNote } from '../../music/theory/pitches.js';
 import { MUTED } from '../../music/theory/shapes/neck.js';
 
-export const printedNotes = (notes) => notes.map(printedNote).join(' ');
+/** Two spaces separate the notes, so that a run of single letters does not read as a word. */
+export const printedNotes = (notes) => notes.map(printedNote).join('  ');
+
+/** A chord symbol in plain text, such as "B♭maj7/D". */
+export const formatChordSymbol = ({ root, quality, bass }) =>
+  printedNote(root) + printedQuality(quality, 'letters') + (bass ? `/${printedNote(bass)}` : '');
 
 /** "F Mixolydian". */
 export const scaleTitle = ({ name, notes }, t) =>

@@ -22,7 +22,7 @@ export default function DiagramChoice() {
       <ChipGroup
         scrolls
         label={label}
-        options={[...instrumentOptions(t), { value: null, label: t('learn.exercises.noDiagrams') }]}
+        options={[{ value: null, label: t('learn.exercises.noDiagrams') }, ...instrumentOptions(t)]}
         value={shown}
         onChange={handleChange}
       />

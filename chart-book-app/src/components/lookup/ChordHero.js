@@ -18,7 +18,9 @@ export default function ChordHero({ chord }) {
   const { t } = useTranslation();
   const instrument = usePreferences((state) => state.diagramInstrument);
   const { shapes, chosenAt, sound } = useShapes(chord, instrument);
-  const name = spokenChord(chord, t);
+  const isMajorTriad = !chord.quality && !chord.bass;
+  const spokenName = spokenChord(chord, t);
+  const name = isMajorTriad ? t('learn.lookup.majorChord', { root: spokenName }) : spokenName;
   const notes = printedNotes(chordNotes(chord));
   return (
     <Hero style={styles.hero}>
@@ -29,7 +31,7 @@ export default function ChordHero({ chord }) {
         <Words look="secondary" role="heading" aria-level={2} color={colors.text}>
           {name}
         </Words>
-        <Words look="subheading">
+        <Words look="strong">
           {chord.bass
             ? t('learn.lookup.overBass', { notes, bass: printedNote(chord.bass) })
             : notes}

@@ -1,71 +1,56 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/look.js';
 import { MAJOR_KEYS, MINOR_KEYS, tonicOf } from '../../music/theory/keys.js';
 import { pitchClass, printedNote } from '../../music/theory/pitches.js';
 import { hasInterval } from '../../music/theory/scales/harmony.js';
-import Button from '../common/Button.js';
 import Chip from '../common/Chip.js';
 import ChipGroup from '../common/ChipGroup.js';
 import TileGrid from '../common/TileGrid.js';
-import { qualityOptions } from './qualityOptions.js';
-import QualitySheet from './QualitySheet.js';
+import { useScreenShape } from '../common/useScreenShape.js';
+import QualityGroups from './QualityGroups.js';
+import QualityRow from './QualityRow.js';
 
-const COMMONEST = ['', '-', '7', '-7', '^7', 'sus', '6', '9', 'add9', '-7b5', 'o7', '+'];
+const MIN_GRID_SCREEN_WIDTH = 350;
 
-/** Each root under the name of its key, which gives D♭ major but C♯ minor. */
-const rootsFor = (quality) =>
+/** Each root is spelled as its key is, which gives D♭ major but C♯ minor. */
+const listRoots = (quality) =>
   (hasInterval({ quality }, '3m') ? MINOR_KEYS : MAJOR_KEYS).map(tonicOf);
 
 export default function ChordPicker({ chord, onChange }) {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const rootAt = pitchClass(chord.root);
-  const qualities = COMMONEST.includes(chord.quality) ? COMMONEST : [chord.quality, ...COMMONEST];
+  const { width, isWide } = useScreenShape();
+  const rootIndex = pitchClass(chord.root);
+  const roots = listRoots(chord.quality);
+  const rootOptions = roots.map((root, index) => ({ value: index, label: printedNote(root) }));
+  const QualityPicker = isWide ? QualityGroups : QualityRow;
 
-  function handleQuality(quality) {
-    setShowsAll(false);
-    onChange({ root: rootsFor(quality)[rootAt], quality });
-  }
+  const handleRoot = (index) => onChange({ root: roots[index], quality: chord.quality });
+  const handleQuality = (quality) => onChange({ root: listRoots(quality)[rootIndex], quality });
 
   return (
     <View style={styles.picker}>
-      <TileGrid columns={6} label={t('learn.lookup.root')}>
-        {rootsFor(chord.quality).map((root, place) => (
-          <Chip
-            key={place}
-            label={printedNote(root)}
-            chosen={place === rootAt}
-            onPress={() => onChange({ root, quality: chord.quality })}
-            style={styles.root}
-          />
-        ))}
-      </TileGrid>
-      <View style={styles.qualities}>
-        <View style={styles.commonest}>
-          <ChipGroup
-            scrolls
-            label={t('learn.lookup.quality')}
-            options={qualityOptions(qualities, t)}
-            value={chord.quality}
-            onChange={handleQuality}
-          />
-        </View>
-        <Button
-          kind="secondary"
-          text={t('learn.lookup.all')}
-          label={t('learn.lookup.allQualities')}
-          onPress={() => setShowsAll(true)}
+      {width < MIN_GRID_SCREEN_WIDTH ? (
+        <ChipGroup
+          scrolls
+          label={t('learn.lookup.root')}
+          options={rootOptions}
+          value={rootIndex}
+          onChange={handleRoot}
         />
-      </View>
-      {showsAll && (
-        <QualitySheet
-          value={chord.quality}
-          onChange={handleQuality}
-          onClose={() => setShowsAll(false)}
-        />
+      ) : (
+        <TileGrid columns={6} label={t('learn.lookup.root')}>
+          {rootOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              chosen={value === rootIndex}
+              onPress={() => handleRoot(value)}
+              style={styles.root}
+            />
+          ))}
+        </TileGrid>
       )}
+      <QualityPicker value={chord.quality} onChange={handleQuality} />
     </View>
   );
 }
@@ -73,6 +58,4 @@ export default function ChordPicker({ chord, onChange }) {
 const styles = StyleSheet.create({
   picker: { gap: 12 },
   root: { paddingHorizontal: 0 },
-  qualities: { flexDirection: 'row', gap: space.sm },
-  commonest: { flex: 1 },
 });

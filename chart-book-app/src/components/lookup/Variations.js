@@ -7,6 +7,7 @@ import UnlockTile from '../addons/UnlockTile.js';
 import { SHAPE_ADDONS, useAddon } from '../addons/useAddon.js';
 import Words from '../common/Words.js';
 import CardShelf, { SHELF_CARD_HEIGHT } from '../diagrams/CardShelf.js';
+import { getCardLayout } from '../diagrams/cardLayout.js';
 import Legend from '../diagrams/Legend.js';
 import ShapeCard from '../diagrams/ShapeCard.js';
 import { useShapes } from '../diagrams/useShapes.js';
@@ -34,14 +35,14 @@ export default function Variations({ chord, instrument }) {
     <LookupSection title={name} aside={asideFor(chord, instrument, shapes, t)}>
       <View style={styles.row}>
         <CardShelf key={chordText(chord)} label={t('learn.lookup.variations', { name })}>
-          {shapes.slice(0, isLocked ? 1 : undefined).map((shape, place) => (
+          {shapes.slice(0, isLocked ? 1 : undefined).map((shape, index) => (
             <ShapeCard
-              key={place}
+              key={index}
               chord={chord}
               shape={shape}
               instrument={instrument}
-              height={SHELF_CARD_HEIGHT}
-              chosen={place === chosenAt}
+              layout={getCardLayout(instrument, SHELF_CARD_HEIGHT, shape.leftHandKeys > 0)}
+              chosen={index === chosenAt}
               onPress={() => choose(shape)}
             />
           ))}
@@ -54,5 +55,5 @@ export default function Variations({ chord, instrument }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
-  unlock: { width: 112 },
+  unlock: { flex: 1, minWidth: 100, maxWidth: 260 },
 });

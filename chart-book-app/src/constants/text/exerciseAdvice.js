@@ -3,7 +3,8 @@ export default {
     'Strum once on each bar, and start moving your fingers a beat before the chord changes.',
   'three-chords':
     'Strum down on every beat, and keep that hand moving even when a change comes late.',
-  'first-minor': 'Look for a finger that two chords share, and leave it down through the change.',
+  'first-minor':
+    'A dash or an m means minor: find a finger that two chords share, and leave it down.',
   'first-waltz': 'Count in threes: a firm low note on one, and two light chords after it.',
   'minor-key': 'Let every note ring clearly, and listen to how the last change pulls you home.',
   'meeting-f':

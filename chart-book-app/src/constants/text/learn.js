@@ -27,6 +27,8 @@ export default {
     nextVariation: 'Shape {{place}} of {{total}}: use the next',
     scale: 'Scale for {{chord}}: {{title}}',
     scaleLocked: 'In the scales pack',
+    unknownChord: 'Chord not recognised',
+    unknownChordLabel: '{{chord}}: chord not recognised',
     previous: 'Previous chord',
     next: 'Next chord',
   },
@@ -34,6 +36,8 @@ export default {
     title: '{{root}} {{name}}',
     over: 'Scales for {{chord}}',
     chordNotes: 'Chord tones: {{notes}}',
+    unknownChord:
+      'This symbol could not be read as a chord, so it has no diagram or scale. Edit the chart to correct it.',
     drawnOn: 'Instrument for scales',
     names: {
       ionian: 'major (Ionian)',
@@ -80,6 +84,7 @@ export default {
     root: 'Root',
     quality: 'Quality',
     majorTriad: 'major',
+    majorChord: '{{root}} major',
     all: 'All',
     allQualities: 'All qualities',
     families: {
@@ -101,8 +106,8 @@ export default {
   exercises: {
     subtitle: '{{total}} progressions, easiest first',
     detail: '{{style}} · {{tempo}} BPM',
-    diagramsFor: 'Show chord diagrams for',
-    noDiagrams: 'None',
+    diagramsFor: 'Chord diagrams',
+    noDiagrams: 'Off',
     groups: {
       firstChords: { title: 'First chords', level: 'Beginner' },
       popAndFolk: { title: 'Pop and folk changes', level: 'Beginner' },
