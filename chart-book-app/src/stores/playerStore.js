@@ -24,6 +24,7 @@ export function createPlayerStore(services, { notices, preferences }) {
   let run, preview, releaseScreen;
   // The latest `{song, settings, key}`, and where a pause would go on from.
   let wanted, heardBar, resumeMeasure;
+  let isPausedByPreview = false;
 
   return createStore((set, get) => {
     function silence() {
@@ -48,6 +49,7 @@ export function createPlayerStore(services, { notices, preferences }) {
 
     function begin(course, start) {
       get().stopPreview();
+      isPausedByPreview = false;
       releaseScreen = services.keepAwake.hold('player');
       run = startRun(services, course, start, {
         onBeat: handleBeat,
@@ -128,8 +130,9 @@ export function createPlayerStore(services, { notices, preferences }) {
         return () => heardListeners.delete(listener);
       },
 
-      /** Plays a few bars in `style`, locked or not. The song waits in its place. */
+      /** Plays a few bars in `style`, locked or not. A playing song pauses until `endPreviews`. */
       previewStyle(style) {
+        if (run) isPausedByPreview = true;
         get().pause();
         get().stopPreview();
         const song = previewSong(style);
@@ -148,6 +151,12 @@ export function createPlayerStore(services, { notices, preferences }) {
         preview.stop();
         preview = null;
         set({ previewStyleId: null });
+      },
+
+      /** Stops the preview, and resumes the song if a preview paused it. */
+      endPreviews() {
+        get().stopPreview();
+        if (isPausedByPreview) get().resume();
       },
 
       audition: createAudition(services, showFailure),

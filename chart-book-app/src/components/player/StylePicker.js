@@ -15,11 +15,11 @@ const GENRES = [...new Set(STYLES.map(({ genre }) => genre))];
 /** Every style by genre, opening at the genre of `value`, which is a style's id. */
 export default function StylePicker({ value, onChange, onClose }) {
   const { t } = useTranslation();
-  const stopPreview = usePlayer((state) => state.stopPreview);
+  const endPreviews = usePlayer((state) => state.endPreviews);
   const [onlyGenre, setOnlyGenre] = useState(null);
   const list = useRef(null);
   const current = styleById(value);
-  useFocusEffect(useCallback(() => stopPreview, [stopPreview]));
+  useFocusEffect(useCallback(() => endPreviews, [endPreviews]));
 
   const scrollHere = ({ nativeEvent }) =>
     list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });

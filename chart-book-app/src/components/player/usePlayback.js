@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
 import { usePlayer, useStores } from '../../stores/hooks.js';
 
 /** The player's status as `ownerId` sees it: stopped, while something else has the band. */
@@ -18,10 +18,13 @@ export function useStopOnLeave(ownerId) {
   );
 }
 
-/** Has the band follow the open song's key and settings as they change. */
+/**
+ * Sends the open song's key and settings to the player as they change. As a layout effect, it runs
+ * before the cleanup in which a closing StylePicker resumes playback.
+ */
 export function useLiveSettings({ id, song, settings, soundingKey }) {
   const { player } = useStores();
-  useEffect(() => {
+  useLayoutEffect(() => {
     const { ownerId, update } = player.getState();
     if (ownerId === id) update({ song, settings, key: soundingKey });
   }, [player, id, song, settings, soundingKey]);

@@ -1,5 +1,6 @@
 import { perform } from '../../music/band/perform.js';
 import { soundsFor } from '../../music/band/styles.js';
+import { playOrder } from '../../music/chart/playOrder.js';
 import { keyDistance, shiftKey } from '../../music/theory/keys.js';
 
 /**
@@ -47,6 +48,19 @@ const originAt = ({ pass, tempo, key, course }, { tempoStep, keyMode }) => ({
   keyShift: keyMode === 'off' ? 0 : keyDistance(course.key, key),
 });
 
+/** The measure after the loop, if `settings` clear a loop whose last bar is `previousBar`. */
+export function getLoopExit(previousBar, settings) {
+  const loop = previousBar?.course.settings.loop;
+  if (!loop || settings.loop || previousBar.measure !== loop.endMeasure) return undefined;
+  return loop.endMeasure + 1;
+}
+
+/** True for a bar that only the last pass plays: an outro coda, or a bar added by the ending. */
+function isOutroBar({ step, measure, isCountIn, course }) {
+  const order = playOrder(course.song, { isLastPass: false, loop: course.settings.loop });
+  return !isCountIn && order[step] !== measure;
+}
+
 /**
  * The course and the place that take over at `bar`, given a new `{song, settings, key}` and perhaps
  * a `measure` to go to. Setting or clearing a loop starts the count of passes again.
@@ -60,6 +74,9 @@ export function changeCourse(bar, wanted, measure) {
     return { course: { ...course, origin: OUTSET }, from };
   }
   if (!isSame(practice, settings.practice)) course.origin = originAt(bar, practice);
-  const place = measure === undefined ? { step: bar.step } : { measure };
-  return { course, from: { pass: bar.pass, ...place } };
+  const { pass, step } = bar;
+  if (measure !== undefined) return { course, from: { pass, measure } };
+  const hasNextPass = course.settings.repeats > pass + 1;
+  if (hasNextPass && isOutroBar(bar)) return { course, from: { pass: pass + 1, step: 0 } };
+  return { course, from: { pass, step } };
 }

@@ -1,6 +1,6 @@
 import { toFrames } from '../../music/sound/frames.js';
 import { RING_SECONDS, SAMPLE_RATE } from '../../music/sound/renderer.js';
-import { changeCourse, performCourse, playsSameNotes } from './course.js';
+import { changeCourse, getLoopExit, performCourse, playsSameNotes } from './course.js';
 
 /** How long the last chord and the room take to die away once it is let go. */
 export const FADE_OUT_SECONDS = 1;
@@ -8,6 +8,10 @@ export const FADE_OUT_SECONDS = 1;
 const JOIN_LEAD_SECONDS = 0.015;
 // Time to render a bar's new beginning before it is due.
 const SPLICE_LEAD_SECONDS = 0.08;
+
+/** The final bar's `duration` includes the sustain after its last beat. */
+export const getBeatSeconds = ({ duration, beats, ringSeconds = 0 }) =>
+  (duration - ringSeconds) / beats;
 
 const endOf = ({ time, duration }) => time + duration;
 const lastReleaseOf = (bar) => bar.notes.reduce((last, note) => Math.max(last, endOf(note)), 0);
@@ -86,7 +90,7 @@ export function createLiveBand(renderer, course, start) {
     cutAfter(frame) {
       const time = frame / SAMPLE_RATE;
       const bar = barAt(time);
-      const beat = bar.duration / bar.beats;
+      const beat = getBeatSeconds(bar);
       const attack = bar.time + Math.ceil((time - bar.time) / beat) * beat;
       return toFrames(attack - JOIN_LEAD_SECONDS);
     },
@@ -104,8 +108,11 @@ export function createLiveBand(renderer, course, start) {
       mixer = wanted.settings.mixer;
       const earliest = frame / SAMPLE_RATE + SPLICE_LEAD_SECONDS;
       const bar = findBar(({ time, isCountIn }) => time >= earliest && !isCountIn);
-      if (!bar || bar.isEnding) return;
-      const next = changeCourse(bar, wanted, measure);
+      if (!bar) return;
+      const previousBar = bars[bars.indexOf(bar) - 1];
+      // Only a jump interrupts an ending that has started.
+      if (previousBar?.isEnding && measure === undefined) return;
+      const next = changeCourse(bar, wanted, measure ?? getLoopExit(previousBar, wanted.settings));
       if (measure !== undefined || !playsSameNotes(bar.course, next.course)) replaceFrom(bar, next);
     },
   };

@@ -1,7 +1,7 @@
 import { soundsFor } from '../../music/band/styles.js';
 import { SAMPLE_RATE } from '../../music/sound/renderer.js';
 import { createBreather } from '../../utils/slices.js';
-import { createLiveBand } from './liveBand.js';
+import { createLiveBand, getBeatSeconds } from './liveBand.js';
 import { startStream } from './stream.js';
 
 // A beat is announced this early, since it takes the screen about a frame to show it.
@@ -49,7 +49,7 @@ export function startRun({ samples, speaker }, course, start, { onBeat, onHeard,
     if (isOver) return;
     const time = secondsHeard() + DRAWING_SECONDS;
     const bar = band.barAt(time);
-    const beatSeconds = bar.duration / bar.beats;
+    const beatSeconds = getBeatSeconds(bar);
     const beatsGone = Math.max(0, Math.floor((time - bar.time) / beatSeconds));
     const waitMs = (bar.time + (beatsGone + 1) * beatSeconds - time) * 1000;
     timer = setTimeout(follow, Math.max(SHORTEST_WAIT_MS, Math.ceil(waitMs)));

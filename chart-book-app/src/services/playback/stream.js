@@ -18,8 +18,8 @@ const SLICE_FRAMES = 8192;
 const QUEUED_FRAMES = 8 * SAMPLE_RATE;
 // With less than this queued, the sound comes before the screen.
 const LOW_FRAMES = 1.5 * SAMPLE_RATE;
-// Changes that come close together, as from a slider, are rendered once.
-const GATHER_MS = 40;
+/** Changes within this interval, as from a slider, are rendered as one batch. */
+export const CHANGE_BATCH_MS = 40;
 
 /**
  * Plays a PcmSource, keeping the speaker's queue full. The source may also have `cutAfter(frame)`,
@@ -41,7 +41,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
   const queue = createChunkQueue(line);
   const changes = [];
   let nextFrame = fromFrame;
-  let gathering = null;
+  let batchTimer = null;
   let endWait = null;
   let isFilling = false;
   let isOver = false;
@@ -49,7 +49,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
   function stop() {
     if (isOver) return;
     isOver = true;
-    clearTimeout(gathering);
+    clearTimeout(batchTimer);
     line.close();
   }
 
@@ -82,7 +82,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
 
   function needsChunk() {
     if (isOver) return false;
-    if (changes.length && !gathering) {
+    if (changes.length && !batchTimer) {
       nextFrame = line.replaceableFrom();
       for (const change of changes.splice(0)) change(nextFrame);
     }
@@ -115,10 +115,10 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
     /** Calls `change(frame)` between two chunks, and reads the source again from that frame. */
     revise(change) {
       changes.push(change);
-      gathering ??= setTimeout(() => {
-        gathering = null;
+      batchTimer ??= setTimeout(() => {
+        batchTimer = null;
         fill();
-      }, GATHER_MS);
+      }, CHANGE_BATCH_MS);
     },
   };
 }
