@@ -1,3 +1,4 @@
+import Metronome from 'lucide-react-native/icons/metronome';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, colors, radius, space } from '../../constants/look.js';
@@ -20,7 +21,7 @@ export default function PaceControls({ open: { settings, changeSettings } }) {
   const usual = { tempo: styleById(settings.styleId).tempo };
 
   return (
-    <View>
+    <>
       <View style={styles.pair}>
         <View style={[styles.card, styles.tempoCard]}>
           <Words look="small" numberOfLines={1} style={styles.caption}>
@@ -36,7 +37,7 @@ export default function PaceControls({ open: { settings, changeSettings } }) {
             </Touchable>
           </Stepper>
         </View>
-        <View style={[styles.card, styles.repeatsCard]}>
+        <View style={styles.card}>
           <Words look="small" style={styles.caption}>
             {t('player.repeats')}
           </Words>
@@ -53,6 +54,7 @@ export default function PaceControls({ open: { settings, changeSettings } }) {
         </View>
       </View>
       <View style={styles.sliderCard}>
+        <Metronome color={colors.teal} size={22} />
         <RangeSlider
           label={t('player.tempo')}
           valueText={t('player.bpm', { tempo })}
@@ -70,11 +72,10 @@ export default function PaceControls({ open: { settings, changeSettings } }) {
           </Words>
         </Touchable>
       </View>
-    </View>
+    </>
   );
 }
 
-// The tempo's card runs down into the slider's, so the two read as one control.
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },
   card: {
@@ -84,18 +85,18 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
     backgroundColor: colors.row,
   },
-  tempoCard: { minWidth: 156, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  repeatsCard: { marginBottom: space.sm },
+  tempoCard: { minWidth: 156 },
   caption: { marginTop: 2, marginLeft: 6 },
   pad: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   number: { fontSize: 24, fontWeight: 'bold', color: colors.teal, fontVariant: ['tabular-nums'] },
   sliderCard: {
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
     paddingLeft: 12,
     borderRadius: radius.row,
-    borderTopLeftRadius: 0,
     backgroundColor: colors.row,
   },
   slider: { flex: 1 },
-  usual: { justifyContent: 'center', paddingHorizontal: 12 },
+  usual: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 12 },
 });

@@ -10,26 +10,29 @@ import { usePlayerStatus, usePreload } from './usePlayback.js';
 export default function PlayButton({ open, fromMeasure }) {
   const { t } = useTranslation();
   const { speaker } = useServices();
-  const isStopped = usePlayerStatus(open.id) === 'stopped';
+  const status = usePlayerStatus(open.id);
   const playOpen = usePlayer((state) => state.playOpen);
   const stop = usePlayer((state) => state.stop);
   usePreload(open, fromMeasure);
 
-  const ink = isStopped ? colors.text : colors.page;
+  const isStopped = status === 'stopped';
+  const isPlaying = !isStopped && status !== 'paused';
+  const iconColor = isPlaying ? colors.page : colors.text;
   return (
     <IconButton
       icon={isStopped ? Play : Square}
-      color={ink}
-      fill={ink}
+      color={iconColor}
+      fill={iconColor}
       label={t(isStopped ? 'player.play' : 'player.stop')}
       onPressIn={() => speaker.wake()}
       onPress={() => (isStopped ? playOpen(open, fromMeasure) : stop())}
-      style={[styles.button, !isStopped && styles.sounding]}
+      style={[styles.button, isStopped && styles.stopped, isPlaying && styles.playing]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: 52, height: 52, backgroundColor: colors.violet },
-  sounding: { backgroundColor: colors.teal },
+  button: { width: 52, height: 52 },
+  stopped: { backgroundColor: colors.violet },
+  playing: { backgroundColor: colors.teal },
 });

@@ -4,6 +4,7 @@ import { colors, space } from '../../constants/look.js';
 import { styleById } from '../../music/band/styles.js';
 import { usePlayer } from '../../stores/hooks.js';
 import Words from '../common/Words.js';
+import { useSlowLoading } from './useSlowLoading.js';
 
 function describePlace(t, bar, repeats, isShort) {
   if (!bar) return t('player.times', { count: repeats });
@@ -19,12 +20,13 @@ function describePlace(t, bar, repeats, isShort) {
 export default function TransportWords({ open: { id, settings }, isNarrow, onPress }) {
   const { t } = useTranslation();
   const bar = usePlayer((state) => (state.ownerId === id ? state.bar : null));
+  const isLoading = useSlowLoading(id);
   const isShort = isNarrow && Boolean(bar);
   const place = describePlace(t, bar, settings.repeats, isShort);
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.words}>
-      <Words look="strong" numberOfLines={1}>
-        {styleById(settings.styleId).name}
+      <Words look="strong" numberOfLines={isShort ? 2 : 1} style={isShort && styles.narrowTitle}>
+        {isLoading ? t('player.loading') : styleById(settings.styleId).name}
       </Words>
       <Words look="secondary" numberOfLines={1} style={styles.detail}>
         <Words color={colors.teal} style={[styles.detail, styles.tempo]}>
@@ -38,6 +40,7 @@ export default function TransportWords({ open: { id, settings }, isNarrow, onPre
 
 const styles = StyleSheet.create({
   words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2, marginLeft: space.xs },
+  narrowTitle: { fontSize: 13, lineHeight: 15 },
   detail: { fontSize: 13, fontVariant: ['tabular-nums'] },
   tempo: { fontWeight: 'bold' },
 });

@@ -6,6 +6,7 @@ export default {
   resume: 'Resume',
   showControls: 'Show player controls',
   hideControls: 'Hide player controls',
+  loading: 'Loading…',
   failed: 'The sound could not be played. Try again.',
   noChords: 'Add a chord for the band to play',
 
