@@ -1,77 +1,107 @@
-import { meterOf, timeSigsOf } from '../chart/meter.js';
-import { soundingChords } from '../chart/soundingChords.js';
-import { keyDistance } from '../theory/keys.js';
-import { mod12, pitchClass } from '../theory/pitches.js';
-import { describeQuality } from '../theory/qualities.js';
+import { generateBarContexts } from './barContext.js';
 import { DRUM_KEYS } from './drumKeys.js';
-import { planPasses } from './passes.js';
+import { createEnsemble } from './ensemble.js';
 import { soundsFor } from './styles.js';
+import { createTimeline, getBarSeconds } from './timeline.js';
 
-function* timedBars(song, options) {
-  const passes = planPasses(song, options);
-  const timeSigs = timeSigsOf(song);
-  const { from = {} } = options;
-  let time = options.startTime ?? 0;
-  let pass = Math.min(from.pass ?? 0, passes.length - 1);
-  let step = from.step ?? Math.max(0, passes[pass].order.indexOf(from.measure));
-  const barAt = (extra) => {
-    const { tempo, key, order } = passes[pass];
-    const measure = order[step] ?? order.at(-1);
-    const timeSig = timeSigs[measure];
-    const { pulses, upper, isCompound } = meterOf(timeSig);
-    const duration = (pulses * 60) / tempo;
-    const beats = isCompound ? pulses : upper;
-    const bar = { measure, pass, step, time, duration, tempo, timeSig, beats, key, ...extra };
-    const nextKey = passes[pass + 1]?.key ?? key;
-    if (nextKey !== key && order.length - step <= 4) bar.nextKey = nextKey;
-    time += duration;
-    return bar;
-  };
-  if (!song.measures.length) return;
-  if (options.countIn) yield barAt({ measure: null, isCountIn: true });
-  for (; pass < passes.length; pass++, step = 0) {
-    for (; step < passes[pass].order.length; step++) yield barAt();
-    if (pass === passes.length - 1) yield barAt({ isEnding: true });
-  }
+/**
+ * @typedef {import('../chart/songSettings.js').SongSettings & object} PerformOptions
+ * @property {string} [key] The sounding key of the first pass.
+ * @property {number} [seed] The same seed gives the same performance.
+ * @property {boolean} [countIn]
+ * @property {{pass?: number, step?: number, measure?: number}} [from] The first bar to play.
+ * @property {number} [startTime] The time of the first bar, in seconds.
+ */
+
+/**
+ * @typedef {object} Note
+ * @property {'comp'|'extra'|'bass'|'drums'|'click'} role
+ * @property {string} sound A key of SOUNDS.
+ * @property {number} pitch A MIDI note number, or one of DRUM_KEYS.
+ * @property {number} velocity From 1 to 127.
+ * @property {number} [gainDb] The mix gain of its sound in the style.
+ * @property {number} time Seconds from the start of the performance.
+ * @property {number} duration In seconds.
+ * @property {'muted'|'dead'} [touch]
+ */
+
+/**
+ * @typedef {object} PlayedBar
+ * @property {number|null} measure The index of the written measure, or null in the count-in. Bars
+ *   that the ending adds keep the index of the last measure.
+ * @property {number} pass
+ * @property {number} step The index of the bar within its pass.
+ * @property {number} time
+ * @property {number} duration In seconds, including `ringSeconds`.
+ * @property {number} tempo
+ * @property {string} timeSig
+ * @property {number} beats The number of beats that a musician counts.
+ * @property {string} key
+ * @property {string} [nextKey] Set in the last bars before a key change.
+ * @property {true} [isCountIn]
+ * @property {true} [isEnding]
+ * @property {number} [ringSeconds] How long the final chord sustains after the last bar's beats.
+ * @property {Note[]} notes The notes that start in the bar, sorted by time.
+ */
+
+/** A bar shorter than this is counted twice, since one is too short to convey the tempo. */
+const MIN_COUNT_IN_SECONDS = 1.2;
+
+function createCountInBars({ pass, step, tempo, timeSig, beats, key }) {
+  const duration = getBarSeconds(timeSig, tempo);
+  const bar = { measure: null, pass, step, duration, tempo, timeSig, beats, key, isCountIn: true };
+  return duration < MIN_COUNT_IN_SECONDS ? [bar, bar] : [bar];
 }
 
+const createClicks = ({ time, duration, beats }, sound) =>
+  Array.from({ length: beats }, (_, beat) => ({
+    role: 'click',
+    sound,
+    pitch: DRUM_KEYS.crossStick,
+    velocity: beat === 0 ? 116 : 96,
+    time: time + (beat * duration) / beats,
+    duration: duration / beats / 2,
+  }));
+
+function planPerformance(song, options) {
+  const timeline = createTimeline(song, options);
+  const startIndex = timeline.findBarIndex(options.from ?? {});
+  const countInBars = options.countIn ? createCountInBars(timeline.getBar(startIndex)) : [];
+  return { timeline, startIndex, countInBars };
+}
+
+/**
+ * Composes a performance lazily, one bar for each iteration.
+ * @param {PerformOptions} options
+ * @returns {Generator<PlayedBar>}
+ */
 export function* perform(song, options) {
+  if (!song.measures.length) return;
+  const { timeline, startIndex, countInBars } = planPerformance(song, options);
+  const { seed = 0, startTime = 0 } = options;
   const sounds = soundsFor(options);
-  const chords = soundingChords(song);
-  for (const bar of timedBars(song, options)) {
-    const notes = [];
-    const length = bar.duration / bar.beats;
-    const shift = keyDistance(song.key, bar.key);
-    for (let beat = 0; beat < (bar.isEnding ? 1 : bar.beats); beat++) {
-      const time = bar.time + beat * length;
-      const add = (role, pitch, velocity) =>
-        notes.push({
-          role,
-          sound: sounds[role] ?? sounds.drums,
-          pitch,
-          velocity,
-          time,
-          duration: length * 0.9,
-        });
-      if (bar.isCountIn) {
-        add('click', DRUM_KEYS.crossStick, 100);
-        continue;
-      }
-      add('drums', DRUM_KEYS.ride, 76);
-      if (beat % 2) add('drums', DRUM_KEYS.footHat, 70);
-      const chord = chords[bar.measure].findLast((each) => each.beat <= beat + 1);
-      if (chord.isRest) continue;
-      add('bass', 36 + mod12(pitchClass(chord.bass ?? chord.root) + shift), 88);
-      if (beat % 2) continue;
-      for (const tone of describeQuality(chord.quality).semitones)
-        add('comp', 55 + mod12(pitchClass(chord.root) + shift + tone - 55), 68);
-    }
-    yield { ...bar, notes };
+  let time = startTime;
+
+  for (const countInBar of countInBars) {
+    const bar = { ...countInBar, time };
+    yield { ...bar, notes: createClicks(bar, sounds.drums) };
+    time += bar.duration;
+  }
+
+  const ensemble = createEnsemble(timeline.style, sounds, seed);
+  for (const context of generateBarContexts(timeline, startIndex, seed)) {
+    yield { ...context.bar, time, notes: ensemble.playBar(context, time) };
+    time += context.bar.duration;
   }
 }
 
+/** Returns the total duration of the bars of `perform`, without composing their notes. */
 export function performanceSeconds(song, options) {
-  let seconds = 0;
-  for (const bar of timedBars(song, options)) seconds += bar.duration;
+  if (!song.measures.length) return 0;
+  const { timeline, startIndex, countInBars } = planPerformance(song, options);
+  let seconds = countInBars.reduce((sum, { duration }) => sum + duration, 0);
+  for (let barIndex = startIndex; barIndex < timeline.barCount; barIndex++) {
+    seconds += timeline.getBar(barIndex).duration;
+  }
   return seconds;
 }

@@ -23,8 +23,11 @@ function openTrack(role, sound, { volume, muted }) {
   return track;
 }
 
+/** Returns the duration of a bar's beats, without the sustain of a final chord. */
+const getMetricSeconds = ({ duration, ringSeconds = 0 }) => duration - ringSeconds;
+
 const quarterMicroseconds = (bar) =>
-  Math.round((bar.duration * 1e6) / meterOf(bar.timeSig).quarters);
+  Math.round((getMetricSeconds(bar) * 1e6) / meterOf(bar.timeSig).quarters);
 
 function writeChanges(track, tick, bar, before) {
   if (bar.timeSig !== before?.timeSig) track.meter(tick, meterOf(bar.timeSig));
@@ -34,7 +37,7 @@ function writeChanges(track, tick, bar, before) {
 }
 
 function writeNotes(tracks, barTick, barTicks, bar) {
-  const ticksPerSecond = barTicks / bar.duration;
+  const ticksPerSecond = barTicks / getMetricSeconds(bar);
   for (const { role, pitch, velocity, time, duration, touch } of bar.notes) {
     const damped = DAMPED[touch];
     tracks[role].note(
