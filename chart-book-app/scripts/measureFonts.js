@@ -3,7 +3,14 @@
 import { writeFileSync } from 'node:fs';
 import opentype from 'opentype.js';
 import { format } from 'prettier';
-import { HAND_FONT, SIGNS, SIGN_FONT, TRIANGLE } from '../src/music/chart/layout/glyphs.js';
+import {
+  DIMINISHED,
+  HALF_DIMINISHED,
+  HAND_FONT,
+  SIGNS,
+  SIGN_FONT,
+  TRIANGLE,
+} from '../src/music/chart/layout/glyphs.js';
 import { readChartFonts } from './chartFontFiles.js';
 
 const OUTPUT = new URL('../src/music/chart/layout/glyphSizes.js', import.meta.url);
@@ -22,7 +29,7 @@ function measure(family, characters) {
 }
 
 const sizes = {
-  [HAND_FONT]: measure(HAND_FONT, [...LATIN, '♭', '♮', '♯', TRIANGLE]),
+  [HAND_FONT]: measure(HAND_FONT, [...LATIN, '♭', '♮', '♯', TRIANGLE, DIMINISHED, HALF_DIMINISHED]),
   [SIGN_FONT]: measure(SIGN_FONT, [...Object.values(SIGNS).join('')]),
 };
 const source = `// Written by scripts/measureFonts.js. Each glyph has four numbers: its code point, then its

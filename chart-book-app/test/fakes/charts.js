@@ -21,3 +21,12 @@ export const EVERY_SIGN = typedSong(
    [ *v Bb-^7~ | x Fine | Eh7 A7alt D-9 G13b9 | C69 D.S. al Coda ]
    [ Coda Db^7#11 "Hold until the singer nods, then fade" | C6~ END Z`
 );
+
+/** Returns a song in F of `measureCount` measures: the chords of AABA_IN_F, cycled, with no signs. */
+export function createLongSong(measureCount, fields = {}) {
+  const cycle = AABA_IN_F.measures.filter((measure) => measure.chords.length > 0);
+  const measures = Array.from({ length: measureCount }, (_, index) => ({
+    chords: cycle[index % cycle.length].chords,
+  }));
+  return { ...AABA_IN_F, title: 'The Long Road', measures, ...fields };
+}

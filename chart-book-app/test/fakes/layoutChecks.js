@@ -1,3 +1,5 @@
+import { PRINT_LAYOUT_OPTIONS } from '../../src/music/formats/printSheets.js';
+
 const TOLERANCE = 0.05;
 
 /** Options for `layOutChart`. Each size is the chart's area on that viewport or paper. */
@@ -13,8 +15,8 @@ export const LAYOUT_OPTIONS = {
   '390x844, 2 per row, numbers': { width: 390, height: 664, measuresPerRow: 2, numbers: true },
   '844x390': { width: 844, height: 258 },
   '1024x768': { width: 1024, height: 636 },
-  A4: { width: 664, height: 839, wordSize: 15, fit: 'page' },
-  Letter: { width: 664, height: 753, wordSize: 15, fit: 'page' },
+  A4: { ...PRINT_LAYOUT_OPTIONS, height: 839 },
+  Letter: { ...PRINT_LAYOUT_OPTIONS, height: 753 },
 };
 
 const doBoxesOverlap = (a, b) =>

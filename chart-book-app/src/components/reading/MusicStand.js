@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { transposeSong } from '../../music/chart/song.js';
+import { transposeForDisplay } from '../../music/chart/displayedSong.js';
 import { useStores } from '../../stores/hooks.js';
 import ChartView from '../chart/ChartView.js';
 import { useKeyPresses } from '../common/useKeyPresses.js';
@@ -33,9 +33,10 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
   const { fromMeasure, loop, setLoop } = choice;
   const { song, settings } = open;
 
-  // Numbers are counted in the written key, where no transposition can respell them.
-  const chartKey = settings.numbers ? song.key : keys.displayKey;
-  const shownSong = useMemo(() => transposeSong(song, chartKey), [song, chartKey]);
+  const displayedSong = useMemo(
+    () => transposeForDisplay(song, keys.displayKey, settings.numbers),
+    [song, keys.displayKey, settings.numbers]
+  );
 
   useRecentSong(open);
   usePageTurns((direction) => chart.current?.turnPage(direction) || setList?.step(direction));
@@ -89,7 +90,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
           <SongSwipe onStep={isOnStage ? setList?.step : undefined}>
             <ChartView
               ref={chart}
-              song={shownSong}
+              song={displayedSong}
               numbers={settings.numbers}
               ownerId={open.id}
               selection={choice.selection}

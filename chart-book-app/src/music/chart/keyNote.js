@@ -6,7 +6,7 @@ function readingOf(part, capo) {
 }
 
 /** Says which key a chart is read in and, where that differs, which it sounds in. */
-export function keyNote({ soundingKey, part = 'C', capo = 0, numbers }, t) {
+export function keyNote({ soundingKey, part = 'C', capo = 0, numbers }, t, separator = ' · ') {
   const read = displayedKey(soundingKey, { instrument: part, capo });
   const reading = readingOf(part, capo);
   return [
@@ -15,5 +15,5 @@ export function keyNote({ soundingKey, part = 'C', capo = 0, numbers }, t) {
     reading !== 'concert' && t('chart.key.sounds', { key: printedKey(soundingKey) }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(separator);
 }

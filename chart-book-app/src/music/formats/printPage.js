@@ -22,10 +22,13 @@ const SHEET_SHARE = 0.985;
 
 const hyphenated = (name) => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
 
+function formatAttribute([name, value]) {
+  if (name === 'transform') return ` transform="matrix(${value.join(' ')})"`;
+  return ` ${hyphenated(name)}="${value}"`;
+}
+
 function markup({ tag, attributes, children = [], text = '' }) {
-  const written = Object.entries(attributes).map(
-    ([name, value]) => ` ${hyphenated(name)}="${value}"`
-  );
+  const written = Object.entries(attributes).map(formatAttribute);
   return `<${tag}${written.join('')}>${escapeUTF8(text)}${children.map(markup).join('')}</${tag}>`;
 }
 

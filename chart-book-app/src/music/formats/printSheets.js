@@ -1,9 +1,9 @@
 import { styleById } from '../band/styles.js';
+import { transposeForDisplay } from '../chart/displayedSong.js';
 import { keyNote } from '../chart/keyNote.js';
 import { layOutChart } from '../chart/layout/chartLayout.js';
 import { letter, plainLine } from '../chart/layout/lettering.js';
 import { block, write } from '../chart/layout/marks.js';
-import { transposeSong } from '../chart/song.js';
 import { displayedKey, printedKey } from '../theory/keys.js';
 
 /**
@@ -17,10 +17,20 @@ export const SHEET_WIDTH = 720;
 const MARGIN = 46;
 const RIGHT = SHEET_WIDTH - MARGIN;
 const CHART_LEFT = 22;
-const CHART_WIDTH = SHEET_WIDTH - CHART_LEFT - 34;
 const HEAD = 112;
 const FOOT = 52;
 const CONTENTS_LINE = 26;
+
+// The height that a page break can leave unused: about one tall row.
+const PAGE_BREAK_ALLOWANCE = 100;
+
+export const PRINT_LAYOUT_OPTIONS = {
+  width: SHEET_WIDTH - CHART_LEFT - 34,
+  wordSize: 15,
+  lineWidth: 1.3,
+  maxChordSize: 50,
+  fit: 'page',
+};
 
 const ALIGNMENTS = { left: 0, centre: 0.5, right: 1 };
 
@@ -47,7 +57,9 @@ function heading({ song, settings, soundingKey }, isFirstSheet, { part, t }) {
   const style = song.styleLabel || styleById(song.styleId).name;
   const key = keyNote(
     { soundingKey, part, capo: capoOf(settings, part), numbers: settings.numbers },
-    t
+    t,
+    // The chart font has no middle dot, and a dash after a key would read as minor.
+    '; '
   );
   const middle = SHEET_WIDTH * 0.55;
   return onSheet(
@@ -62,17 +74,20 @@ function heading({ song, settings, soundingKey }, isFirstSheet, { part, t }) {
   );
 }
 
+/** Fits a chart on one sheet if possible, or else on two, which need no page turn on a stand. */
+function layOutForPrint(item, book, sheetHeight) {
+  const { numbers } = item.settings;
+  const song = transposeForDisplay(item.song, readKeyOf(item, book), numbers);
+  const options = { ...book, ...PRINT_LAYOUT_OPTIONS, numbers };
+  const layout = layOutChart(song, { ...options, height: sheetHeight });
+  if (layout.height <= sheetHeight) return layout;
+  return layOutChart(song, { ...options, height: 2 * sheetHeight - PAGE_BREAK_ALLOWANCE });
+}
+
 /** The rows of a song's chart, shared out among as few sheets as hold them. */
 export function rowsBySheet(item, book) {
   const height = book.height - HEAD - FOOT;
-  const { rows } = layOutChart(transposeSong(item.song, readKeyOf(item, book)), {
-    ...book,
-    width: CHART_WIDTH,
-    height,
-    numbers: item.settings.numbers,
-    wordSize: 15,
-    fit: 'page',
-  });
+  const { rows } = layOutForPrint(item, book, height);
   const sheets = [[]];
   for (const row of rows) {
     if (row.y + row.height - sheets.at(-1)[0]?.y > height) sheets.push([]);

@@ -13,16 +13,26 @@ import { baselineAround, block, write } from './marks.js';
  */
 
 const MOST_TEXT_LINES = 40;
+const MAX_SHORT_TEXT_LINES = 2;
 
 // Font sizes, as multiples of `page.small`.
 const TEXT_SCALE = 1.14;
 const SECTION_LABEL_SCALE = 1.1;
 
+const LABEL_STROKE_WIDTH = 0.04;
+const SIGN_STROKE_WIDTH = 0.03;
+
+/** Wraps a short `text` near its `bar`, and a longer one, such as lyrics, across the whole row. */
+function wrapText(text, bar, fontSize, { gutter, staffWidth }) {
+  const wrapToWidth = (width) => letterParagraph(text, width / fontSize, MOST_TEXT_LINES);
+  const lines = wrapToWidth(Math.max(gutter + staffWidth - bar.x, staffWidth * 0.6));
+  return lines.length <= MAX_SHORT_TEXT_LINES ? lines : wrapToWidth(staffWidth);
+}
+
 function words(bar, text, page, { ink, atEnd }) {
-  const { levelHeight, staffWidth } = page;
+  const { levelHeight } = page;
   const fontSize = page.small * TEXT_SCALE;
-  const room = Math.max(page.gutter + staffWidth - bar.x, staffWidth * 0.6);
-  const lines = letterParagraph(text, room / fontSize, MOST_TEXT_LINES);
+  const lines = wrapText(text, bar, fontSize, page);
   return {
     bar,
     atEnd,
@@ -41,7 +51,7 @@ function words(bar, text, page, { ink, atEnd }) {
 }
 
 function sign(bar, glyph, { levelHeight }, atEnd) {
-  const lettering = letter(glyph, { font: SIGN_FONT });
+  const lettering = { ...letter(glyph, { font: SIGN_FONT }), strokeWidth: SIGN_STROKE_WIDTH };
   const size = (levelHeight * 1.15) / (lettering.bottom - lettering.top);
   return {
     bar,
@@ -71,7 +81,7 @@ function sectionBox(bar, page) {
     draw: (x, top) => [
       { ...block(x, top, width, height, 'section', 3 * hairline), measure: bar.index },
       write(
-        { ...name, isBold: true },
+        { ...name, strokeWidth: LABEL_STROKE_WIDTH },
         {
           x: x + (width - name.width * size) / 2,
           baseline: baselineAround(top + height / 2, name, size),

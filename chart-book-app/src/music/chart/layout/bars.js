@@ -13,7 +13,9 @@ import { sum } from './marks.js';
  * @property {number} claim The ems that its chords would like, with the space after each.
  */
 
-export const CHORD_GAP = 0.18;
+// The space after a chord, in ems. The bar line already separates the last one from the next.
+export const CHORD_GAP = 0.28;
+const LAST_CHORD_GAP = 0.08;
 
 // Even in a crowded bar a longer chord keeps some space after it, or 2+1+1 would look like 1+1+2.
 const HELD_CHORD_GAP = 0.75;
@@ -21,11 +23,14 @@ const HELD_CHORD_GAP = 0.75;
 function letterSlots(chords, beats, manner) {
   const lengths = chords.map((slot, i) => (chords[i + 1]?.beat ?? beats + 1) - slot.beat);
   const shortest = Math.min(...lengths);
-  return chords.map((slot, i) => {
+  function getGap(index) {
+    if (lengths[index] > shortest * 1.6) return HELD_CHORD_GAP;
+    return index === chords.length - 1 ? LAST_CHORD_GAP : CHORD_GAP;
+  }
+  return chords.map((slot, index) => {
     const lettering = letterChord(slot, { ...manner, stacksBass: true });
-    const gap = lengths[i] > shortest * 1.6 ? HELD_CHORD_GAP : CHORD_GAP;
     const alternate = slot.alternate && letterChord(slot.alternate, manner);
-    return { slot, lettering, alternate, claim: lettering.width + gap };
+    return { slot, lettering, alternate, claim: lettering.width + getGap(index) };
   });
 }
 

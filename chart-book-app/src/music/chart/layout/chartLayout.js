@@ -19,12 +19,14 @@ import { breakRows } from './rows.js';
 
 const SMALLEST_CHORDS = 21;
 const LARGEST_CHORDS = 68;
-const NARROWEST_COLUMN = 280;
+const NARROWEST_COLUMN = 270;
+const COLUMN_GAP = 24;
 const FOOT = 8;
 const FITTING_STEPS = 24;
 
 /** The lengths that follow from the width of a column. `small` is the size of its words. */
-function pageOf(width, height, { measuresPerRow = 4, wordSize, t }) {
+function pageOf(width, height, options) {
+  const { measuresPerRow = 4, wordSize, lineWidth, maxChordSize = LARGEST_CHORDS, t } = options;
   const small = wordSize ?? clamp(Math.min(width / 27, height / 30), { min: 13, max: 20 });
   const gutter = Math.round(small * 1.45);
   const staffWidth = Math.floor(width - gutter - small * 0.7);
@@ -38,8 +40,8 @@ function pageOf(width, height, { measuresPerRow = 4, wordSize, t }) {
     columnWidth,
     measuresPerRow,
     levelHeight: Math.round(small * 1.42),
-    hairline: small < 19 ? 1 : 1.5,
-    fullSize: clamp(columnWidth * 0.42, { min: SMALLEST_CHORDS, max: LARGEST_CHORDS }),
+    hairline: lineWidth ?? (small < 19 ? 1 : 1.5),
+    fullSize: clamp(columnWidth * 0.42, { min: SMALLEST_CHORDS, max: maxChordSize }),
   };
 }
 
@@ -94,7 +96,7 @@ function place({ columns, page, spacing }) {
   const rows = columns.flatMap((plans, column) => {
     let y = 0;
     return plans.map((plan) => {
-      const row = placeRow(plan, { x: column * page.width, y }, spacing, page);
+      const row = placeRow(plan, { x: column * (page.width + COLUMN_GAP), y }, spacing, page);
       y += row.height;
       return row;
     });
@@ -103,6 +105,7 @@ function place({ columns, page, spacing }) {
     rows,
     cells: rows.flatMap((row) => row.cells),
     chordSize: spacing.size,
+    dividerX: columns.length > 1 ? page.width + COLUMN_GAP / 2 : null,
     height: Math.max(...columns.map((plans) => heightOf(plans, spacing))),
   };
 }
@@ -111,9 +114,10 @@ function place({ columns, page, spacing }) {
  * Lays a chart out for a screen or a sheet of paper. It is as large as fits in `height`, in two
  * columns where that makes it clearly larger. One that cannot fit runs on at an easy size.
  * @param {object} options `width`, `height`, `measuresPerRow`, `spelling`, `numbers`, the
- *   translator `t`, a `wordSize` if it is not to follow the width, and `fit`: 'columns', 'page'
- *   for one column only, or 'none' for a steady size.
- * @returns {{rows: Row[], cells: object[], chordSize: number, height: number}}
+ *   translator `t`, and `fit`: 'columns', 'page' for one column only, or 'none' for a fixed size.
+ *   `wordSize`, `lineWidth` and `maxChordSize` override the sizes derived from `width`.
+ * @returns {{rows: Row[], cells: object[], chordSize: number, dividerX: ?number, height: number}}
+ *   `dividerX` lies between the two columns, and is null for one.
  */
 export function layOutChart(song, options) {
   const { width, height, spelling, numbers, fit = 'columns' } = options;
@@ -131,8 +135,9 @@ export function layOutChart(song, options) {
   if (fit === 'none') return place(scrolling(plans, page));
 
   const whole = fitInto(height, [plans], page);
-  const halfPage = pageOf(Math.floor(width / 2), height, options);
-  const maySplit = fit === 'columns' && width > height && halfPage.width >= NARROWEST_COLUMN;
+  const halfPage = pageOf(Math.floor((width - COLUMN_GAP) / 2), height, options);
+  const maySplit =
+    fit === 'columns' && width > height && plans.length > 1 && halfPage.width >= NARROWEST_COLUMN;
   const split = maySplit && fitInto(height, halve(plansFor(halfPage)), halfPage);
   if (split && split.spacing.size > (whole?.spacing.size ?? 0) * 1.2) return place(split);
   return place(whole ?? scrolling(plans, page));

@@ -1,6 +1,6 @@
 import { isFreeText } from '../../theory/qualities.js';
 import { degreeOf } from '../../theory/transpose.js';
-import { SIGNS, SIGN_FONT, TRIANGLE } from './glyphs.js';
+import { DIMINISHED, HALF_DIMINISHED, SIGNS, SIGN_FONT, TRIANGLE } from './glyphs.js';
 import { joinLetterings, letter, plainLine } from './lettering.js';
 
 const QUALITY_SIZE = 0.56;
@@ -11,6 +11,7 @@ const KERN = 0.03;
 const IN_SYMBOLS = [
   [/\^/, TRIANGLE],
   [/^h/, 'ø'],
+  [/^o/, '°'],
 ];
 
 const IN_LETTERS = [
@@ -26,9 +27,6 @@ const IN_LETTERS = [
   [/69$/, '6/9'],
 ];
 
-// The font's own circles are too small to tell apart from a music stand.
-const CIRCLES = { ø: { grow: 1.3, lift: 0 }, o: { grow: 1.1, lift: 0.18 } };
-
 const withAccidentals = (text) => text.replaceAll('b', '♭').replaceAll('#', '♯');
 
 /** A quality as it is drawn: `-7` and `△7` in 'symbols', `m7` and `maj7` in 'letters'. */
@@ -38,16 +36,20 @@ export function printedQuality(quality, spelling) {
   return withAccidentals(respellings.reduce((text, [from, to]) => text.replace(from, to), quality));
 }
 
-function letterQuality(quality, spelling, at) {
+/** `°` is a superscript after the root and `ø` is on the baseline, so they differ at a distance. */
+function letterCircle(symbol, position, rootWidth) {
+  if (symbol === '°') return letter(DIMINISHED, { size: 0.58, x: rootWidth + KERN, y: -0.42 });
+  if (symbol === 'ø') return letter(HALF_DIMINISHED, { ...position, size: position.size * 1.15 });
+  return null;
+}
+
+function letterQuality(quality, spelling, position, rootWidth) {
   const text = printedQuality(quality, spelling);
-  const circle = !isFreeText(quality) && CIRCLES[text[0]];
-  if (!circle) return text ? [letter(text, at)] : [];
-  const sign = letter(text[0], {
-    ...at,
-    size: at.size * circle.grow,
-    y: at.y - at.size * circle.lift,
-  });
-  return text[1] ? [sign, letter(text.slice(1), { ...at, x: sign.width })] : [sign];
+  if (!text) return [];
+  const circle = !isFreeText(quality) && letterCircle(text[0], position, rootWidth);
+  if (!circle) return [letter(text, position)];
+  const extension = text.slice(1);
+  return extension ? [circle, letter(extension, { ...position, x: circle.width })] : [circle];
 }
 
 /** A letter's accidental is raised after it, with the quality tucked underneath. */
@@ -92,7 +94,7 @@ export function letterChord(chord, { spelling, numbersKey, stacksBass }) {
     : { size: LONE_PART_SIZE, x: 0, y: -0.08 };
   const upper = joinLetterings([
     ...(head?.parts ?? []),
-    ...letterQuality(quality, spelling, qualityAt),
+    ...letterQuality(quality, spelling, qualityAt, head?.parts.at(-1).width ?? 0),
   ]);
   if (!bass) return upper;
 

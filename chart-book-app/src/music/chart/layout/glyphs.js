@@ -4,6 +4,10 @@ export const SIGN_FONT = 'Leland';
 /** The major seventh's triangle in the hand font. */
 export const TRIANGLE = '\ue18a';
 
+/** HAND_FONT's chord circles, which are larger and rounder than its `°` and `ø`. */
+export const DIMINISHED = '\ue18e';
+export const HALF_DIMINISHED = '\ue18f';
+
 /** SMuFL code points in the sign font. */
 export const SIGNS = {
   segno: '\ue047',

@@ -8,7 +8,7 @@ import { GLYPH_SIZES } from './glyphSizes.js';
  * @property {number} width
  * @property {number} top
  * @property {number} bottom
- * @property {boolean} [isBold] HAND_FONT has no bold weight, so bold text is also stroked.
+ * @property {number} [strokeWidth] Simulates bold, since the fonts have only one weight.
  */
 
 // The system draws what our fonts lack, so these are as large as such glyphs come.

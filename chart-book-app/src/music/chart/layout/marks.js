@@ -12,7 +12,6 @@
 
 // Text is set at this size and scaled, since platforms round or refuse very small font sizes.
 const EM = 100;
-const BOLD_STROKE_WIDTH = EM / 20;
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -48,9 +47,10 @@ function textElement({ x, y, width, height, lettering }, fill) {
     tag: 'text',
     attributes: {
       fill,
-      ...(lettering.isBold && { stroke: fill, strokeWidth: BOLD_STROKE_WIDTH }),
+      ...(lettering.strokeWidth && { stroke: fill, strokeWidth: lettering.strokeWidth * EM }),
       fontFamily: `${lettering.runs[0].font}, sans-serif`,
-      transform: `matrix(${matrix.map(rounded).join(' ')})`,
+      // react-native-svg takes a matrix as it is, but runs a parser over a transform string.
+      transform: matrix.map(rounded),
     },
     children: lettering.runs.map((run) => ({
       tag: 'tspan',

@@ -6,6 +6,8 @@ import { sum } from './marks.js';
 const LEAST_EM = 0.7;
 const TIGHT_EM = 1.35;
 
+const EPSILON = 0.01;
+
 const opensPhrase = ({ measure, isCodaLanding }, before) =>
   measure.sectionLabel ||
   measure.repeatStart ||
@@ -60,7 +62,7 @@ export function breakRows(bars, page) {
 function commonWidth(needs, room, widest) {
   const crowded = needs.filter((need) => need > widest);
   const share = (room - sum(crowded)) / (needs.length - crowded.length);
-  return share < widest - 0.01 ? commonWidth(needs, room, share) : widest;
+  return share < widest - EPSILON ? commonWidth(needs, room, share) : widest;
 }
 
 function widthsOf(bars, room, page) {
@@ -69,6 +71,9 @@ function widthsOf(bars, room, page) {
   const tightEm = page.small * TIGHT_EM;
   const needs = bars.map((bar, i) => margins[i] + bar.claim * Math.min(fullEm, tightEm));
   if (fullEm <= tightEm) return needs;
+  // In a row with unused columns, a crowded bar spans several and the bar lines stay aligned.
+  const spanWidths = needs.map((need) => Math.ceil(need / page.columnWidth) * page.columnWidth);
+  if (sum(spanWidths) <= room + EPSILON) return spanWidths;
   const common = commonWidth(needs, room, page.columnWidth);
   return needs.map((need) => Math.max(need, common));
 }
