@@ -2,7 +2,7 @@ import { Fragment, useEffect, useEffectEvent, useImperativeHandle, useMemo } fro
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { chartInks, colors } from '../../constants/look.js';
+import { chartInks, colors, space } from '../../constants/look.js';
 import { layOutChart } from '../../music/chart/layout/chartLayout.js';
 import { usePreferences } from '../../stores/hooks.js';
 import AddMeasureCell from './AddMeasureCell.js';
@@ -10,14 +10,13 @@ import Highlight from './Highlight.js';
 import LoopShade from './LoopShade.js';
 import MeasureTarget from './MeasureTarget.js';
 import RowEngraving from './RowEngraving.js';
+import { getReadingMeasure } from './scrollOffsets.js';
 import SectionTargets from './SectionTargets.js';
 import SelectionTile from './SelectionTile.js';
 import { spanHolds } from './spans.js';
 import { useChartScroll } from './useChartScroll.js';
-import { useHeardCell } from './useHeardCell.js';
 import { useLoopDrag } from './useLoopDrag.js';
-
-const READ_AHEAD = 0.45;
+import { usePlaybackCell } from './usePlaybackCell.js';
 
 function useLayout({ song, numbers, width, height, isGrowing }) {
   const { t } = useTranslation();
@@ -53,7 +52,10 @@ export default function ChartPage({
   const layout = useLayout({ song, numbers, width, height, isGrowing: Boolean(onAddMeasure) });
   const { cells } = layout;
   const scrolls = layout.height > height;
-  const { scroller, rows, handleScroll, reveal, turnPage } = useChartScroll(layout, height);
+  const { scroller, rows, handleScroll, followPlayback, revealCell, turnPage } = useChartScroll(
+    layout,
+    height
+  );
   const selectedCell = cells[selection?.endMeasure];
   const { span, fromTapped, fromAnywhere } = useLoopDrag({
     cells,
@@ -64,8 +66,8 @@ export default function ChartPage({
   });
 
   useImperativeHandle(ref, () => ({ turnPage }));
-  useHeardCell(ownerId, cells, (cell) => reveal(cell, READ_AHEAD));
-  const revealSelection = useEffectEvent(() => reveal(selectedCell, 0));
+  usePlaybackCell(ownerId, cells, getReadingMeasure, (cell) => followPlayback(cell, loop));
+  const revealSelection = useEffectEvent(() => revealCell(selectedCell));
   useEffect(() => revealSelection(), [selectedCell?.y, height]);
 
   const selectionColor = inks === chartInks.paper ? colors.violet : colors.violetText;
@@ -103,6 +105,11 @@ export default function ChartPage({
     >
       <GestureDetector gesture={fromAnywhere} touchAction={scrolls ? 'pan-y' : 'none'}>
         <View collapsable={false} style={{ height: layout.height }}>
+          {layout.dividerX !== null && (
+            <View
+              style={[styles.divider, { left: layout.dividerX, backgroundColor: inks.section }]}
+            />
+          )}
           {rows.map((row) => (
             <Fragment key={row.cells[0].index}>
               {(loop || onLoop) && <LoopShade cells={row.cells} span={span} color={inks.loop} />}
@@ -137,3 +144,7 @@ export default function ChartPage({
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { position: 'absolute', top: space.xs, bottom: space.xs, width: 2, opacity: 0.3 },
+});

@@ -1,25 +1,27 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { usePlayer } from '../../stores/hooks.js';
-import { heardBar } from './heardBar.js';
 import RowEngraving from './RowEngraving.js';
-import { useHeardCell } from './useHeardCell.js';
+import { usePlaybackCell } from './usePlaybackCell.js';
 
 const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
+
+const getSoundingMeasure = (bar) => bar.measure;
 
 /**
  * Lights the bar being heard. It is a window onto a copy of the rows in dark ink, so that moving
  * it from bar to bar draws nothing anew.
  */
 export default function Highlight({ ownerId, rows, cells, inks, width, height }) {
-  const isHeard = usePlayer((state) => Boolean(heardBar(state, ownerId)));
+  // The copy mounts at low priority while the audio loads, so it delays neither Play nor beat 1.
+  const isActive = useDeferredValue(usePlayer((state) => state.ownerId === ownerId));
   const darkInks = useMemo(
     () => ({ ...inks, ink: inks.onSounding, faintInk: inks.onSounding }),
     [inks]
   );
   const lit = useSharedValue(NOWHERE);
-  useHeardCell(ownerId, cells, (cell) => lit.set(cell ?? NOWHERE));
+  usePlaybackCell(ownerId, cells, getSoundingMeasure, (cell) => lit.set(cell ?? NOWHERE));
 
   const frame = useAnimatedStyle(() => {
     const box = lit.get();
@@ -39,7 +41,7 @@ export default function Highlight({ ownerId, rows, cells, inks, width, height })
       style={[styles.frame, { backgroundColor: inks.sounding }, frame]}
     >
       <Animated.View style={[{ width, height }, heldStill]}>
-        {isHeard &&
+        {isActive &&
           rows.map((row) => <RowEngraving key={row.cells[0].index} row={row} inks={darkInks} />)}
       </Animated.View>
     </Animated.View>

@@ -4,24 +4,22 @@ import { sectionName } from '../../music/chart/layout/directions.js';
 import Touchable from '../common/Touchable.js';
 import { onBox } from './boxes.js';
 
-// A taller target would take taps meant for the bars over and under it.
-const HEIGHT = 30;
-
 /** Makes a button of each section label in a row. */
 export default function SectionTargets({ row, measures, onPress }) {
   const { t } = useTranslation();
   const labels = row.engrave().marks.filter((mark) => mark.ink === 'section');
   return labels.map((label) => {
     const width = Math.max(TOUCH_TARGET, label.width);
-    const x = row.x + label.x + (label.width - width) / 2;
-    const y = Math.max(0, row.y + label.y + (label.height - HEIGHT) / 2);
+    // The target extends into the left margin, so that it covers little of the adjacent bars.
+    const x = row.x + Math.max(0, label.x + label.width - width);
+    const y = Math.max(0, row.y + label.y + (label.height - TOUCH_TARGET) / 2);
     const name = sectionName(measures[label.measure].sectionLabel, t);
     return (
       <Touchable
         key={label.measure}
         label={t('chart.loop.section', { name, bar: label.measure + 1 })}
         onPress={() => onPress(label.measure)}
-        style={onBox({ x, y, width, height: HEIGHT })}
+        style={onBox({ x, y, width, height: TOUCH_TARGET })}
       />
     );
   });

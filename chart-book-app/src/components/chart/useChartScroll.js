@@ -1,43 +1,56 @@
 import { useRef, useState } from 'react';
 import { clamp } from '../../music/limits.js';
+import { getPlaybackOffset, getRevealOffset } from './scrollOffsets.js';
 
-/** Scrolls a chart, and keeps to the rows within a screen or so of what is in view. */
+const MIN_SCROLL_DISTANCE = 2;
+
+// Distances in viewport heights.
+const PAGE_STEP = 0.8;
+const OVERSCAN = 0.5;
+const RENDER_STEP = 0.2;
+
+/** Scrolls a chart in a viewport of `height`. `rows` are the rows in or near the viewport. */
 export function useChartScroll(layout, height) {
   const scroller = useRef(null);
   const offset = useRef(0);
-  const [anchor, setAnchor] = useState(0);
+  const [renderedOffset, setRenderedOffset] = useState(0);
   const range = { min: 0, max: Math.max(0, layout.height - height) };
-  const top = clamp(anchor, range);
+  const top = clamp(renderedOffset, range) - height * OVERSCAN;
+  const bottom = top + height * (1 + 2 * OVERSCAN);
+  const getViewport = () => ({ offset: clamp(offset.current, range), height });
 
-  function scrollTo(wanted) {
-    const y = clamp(wanted, range);
-    const distance = Math.abs(y - offset.current);
-    if (distance < 2) return false;
-    scroller.current?.scrollTo({ y, animated: distance < height });
+  function updateOffset(y) {
     offset.current = y;
+    if (Math.abs(y - renderedOffset) > height * RENDER_STEP) setRenderedOffset(y);
+  }
+
+  function scrollTo(targetOffset) {
+    const y = clamp(targetOffset, range);
+    const distance = Math.abs(y - getViewport().offset);
+    if (distance < MIN_SCROLL_DISTANCE) return false;
+    const animated = distance < height;
+    scroller.current?.scrollTo({ y, animated });
+    // An animated scroll reports its own progress. After a jump, the new rows are needed at once.
+    if (!animated) updateOffset(y);
     return true;
   }
 
   return {
     scroller,
-    rows: layout.rows.filter(
-      (row) => row.y + row.height > top - height && row.y < top + 2 * height
-    ),
+    rows: layout.rows.filter((row) => row.y + row.height > top && row.y < bottom),
 
-    handleScroll({ nativeEvent }) {
-      offset.current = nativeEvent.contentOffset.y;
-      if (Math.abs(offset.current - anchor) > height / 3) setAnchor(offset.current);
+    handleScroll: ({ nativeEvent }) => updateOffset(nativeEvent.contentOffset.y),
+
+    revealCell(cell) {
+      if (cell) scrollTo(getRevealOffset(cell, getViewport()));
     },
 
-    /** Brings a cell into view, with `ahead` of the screen's height still to read under it. */
-    reveal(cell, ahead) {
-      if (!cell) return;
-      const spare = Math.max(0, height - cell.height);
-      const above = cell.y - offset.current;
-      if (above < 0 || above > spare * (1 - ahead)) scrollTo(cell.y - spare * (ahead ? 0.2 : 0.5));
+    followPlayback(cell, loop) {
+      const loopCells = loop ? layout.cells.slice(loop.startMeasure, loop.endMeasure + 1) : [];
+      if (cell) scrollTo(getPlaybackOffset(cell, loopCells, getViewport()));
     },
 
-    /** Moves most of a screen down (1) or up (-1). False if the chart ends there already. */
-    turnPage: (direction) => scrollTo(offset.current + direction * height * 0.8),
+    /** Scrolls one page down (1) or up (-1). Returns false if the chart is already at that end. */
+    turnPage: (direction) => scrollTo(getViewport().offset + direction * height * PAGE_STEP),
   };
 }

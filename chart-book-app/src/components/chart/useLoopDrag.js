@@ -35,10 +35,11 @@ export function useLoopDrag({ cells, tappedCell, loop = null, scrolls, onLoop })
           else span.set(loop);
         });
     const sideways = () => drag(0, 0).activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
+    const chartGesture = scrolls ? sideways() : drag(0, 0).minDistance(SLOP);
     return {
       span,
       fromTapped: onLoop && tappedCell && drag(tappedCell.x, tappedCell.y).minDistance(SLOP / 2),
-      fromAnywhere: scrolls ? sideways() : drag(0, 0).minDistance(SLOP),
+      fromAnywhere: chartGesture.withTestId('loop-drag'),
     };
   }, [span, anchor, cells, tappedCell, loop, scrolls, onLoop]);
 }

@@ -2,6 +2,7 @@ import { createCommonServices } from '../commonServices.js';
 import { createDocumentService } from './DocumentService.js';
 import { createFileService } from './FileService.js';
 import { createFontService } from './FontService.js';
+import { createFullScreenService } from './FullScreenService.js';
 import { createIncomingService } from './IncomingService.js';
 import { createKeyPressService } from './KeyPressService.js';
 import { createKeyValueService } from './KeyValueService.js';
@@ -21,6 +22,7 @@ export function createPhoneServices() {
     documents: createDocumentService(),
     files: createFileService(),
     fonts: createFontService(),
+    fullScreen: createFullScreenService(),
     incoming: createIncomingService(),
     keyPresses: createKeyPressService(),
     keyValue: createKeyValueService(),
