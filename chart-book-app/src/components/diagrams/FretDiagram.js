@@ -4,6 +4,7 @@ import { HAND_FRETS, MUTED, pressedRange } from '../../music/theory/shapes/neck.
 import { usePreferences } from '../../stores/hooks.js';
 import DiagramLabel from './DiagramLabel.js';
 import { countUp, dotsPath } from './drawing.js';
+import OptionalPath from './OptionalPath.js';
 
 const VIEW_BOX = '0 0 104 90';
 const CENTRE = 57;
@@ -48,19 +49,19 @@ export default function FretDiagram({ shape, width, height, color }) {
           {topFret}
         </DiagramLabel>
       )}
-      <Path
+      <OptionalPath
         d={dotsPath(rings, 3.2) + crosses.map(crossPath).join('')}
         fill="none"
         stroke={colors.secondaryText}
         strokeWidth={1.3}
       />
-      <Path
+      <OptionalPath
         d={barres.map(barreLine).join('')}
         stroke={color}
         strokeWidth={12}
         strokeLinecap="round"
       />
-      <Path d={dotsPath(dots, radius)} fill={color} />
+      <OptionalPath d={dotsPath(dots, radius)} fill={color} />
       {[...barred, ...dots].map(({ finger, x, y }) => (
         <DiagramLabel key={finger} x={x} y={y} size={11.5} color={colors.page}>
           {finger}

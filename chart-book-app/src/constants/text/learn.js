@@ -106,7 +106,7 @@ export default {
   exercises: {
     subtitle: '{{total}} progressions, easiest first',
     detail: '{{style}} · {{tempo}} BPM',
-    diagramsFor: 'Chord diagrams',
+    diagramsFor: 'Diagrams under the chart',
     noDiagrams: 'Off',
     groups: {
       firstChords: { title: 'First chords', level: 'Beginner' },
