@@ -17,7 +17,7 @@ const assetModule = (names) =>
 
 /** Yields the name and contents of each file in the bank. */
 export async function* bankContents() {
-  const synth = await openSynth({ effectsEnabled: false });
+  const synth = await openSynth();
   const notice = copyrightNotice();
   for (const [name, recipe] of Object.entries(RECIPES)) {
     const clips = cutClips(synth, recipe);

@@ -27,8 +27,8 @@ export function soundFontBytes() {
   return new Uint8Array(bytes);
 }
 
-export async function openSynth(options) {
-  const synth = new SpessaSynthProcessor(RATE, { eventsEnabled: false, ...options });
+export async function openSynth() {
+  const synth = new SpessaSynthProcessor(RATE, { eventsEnabled: false, effectsEnabled: false });
   await synth.ready;
   const soundFont = SoundBankLoader.fromArrayBuffer(soundFontBytes().buffer);
   synth.soundBankManager.addSoundBank(soundFont, 'main');

@@ -36,9 +36,10 @@ export function readBankFile(bytes) {
   if (!chunks.has(INDEX_CHUNK) || !chunks.has('data')) throw new Error('Not a sample bank file');
   const { sampleRate, index } = JSON.parse(new TextDecoder().decode(chunks.get(INDEX_CHUNK)));
   let { byteOffset } = chunks.get('data');
-  return index.map(({ frames, ...details }) => {
+  return index.map(({ frames, name = null, pitch = 0, gain, loopFrames = 0, loopGain = 0 }) => {
     const samples = new Int16Array(bytes.buffer, byteOffset, frames);
     byteOffset += samples.byteLength;
-    return { ...details, sampleRate, samples };
+    // Every clip has every field, so the resampler's property accesses stay monomorphic.
+    return { name, pitch, samples, sampleRate, gain, loopFrames, loopGain };
   });
 }

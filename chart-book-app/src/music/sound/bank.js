@@ -11,21 +11,32 @@ export function filesOf(soundId) {
 /** Holds the clips of the files loaded so far, and finds the one for a note. */
 export function createBank() {
   const files = new Map();
+  const indexesBySound = new Map();
 
-  const clipsOf = (soundId) =>
-    filesOf(soundId).flatMap((name) => {
+  function buildIndex(soundId) {
+    const clips = filesOf(soundId).flatMap((name) => {
       if (!files.has(name)) throw new Error(`The sound ${soundId} has not been loaded`);
       return files.get(name);
     });
+    // Reversed, so that the first file's clip overwrites a later one of the same name.
+    const namedClips = clips.filter((clip) => clip.name).reverse();
+    return {
+      clipsByName: new Map(namedClips.map((clip) => [clip.name, clip])),
+      pitchedClips: clips.filter((clip) => !clip.name),
+    };
+  }
+
+  function getIndex(soundId) {
+    if (!indexesBySound.has(soundId)) indexesBySound.set(soundId, buildIndex(soundId));
+    return indexesBySound.get(soundId);
+  }
 
   return {
     add: (name, clips) => files.set(name, clips),
-    stroke: (soundId, name) => clipsOf(soundId).find((clip) => clip.name === name),
-    nearestNote: (soundId, pitch) =>
-      clipsOf(soundId)
-        .filter((clip) => !clip.name)
-        .reduce((best, clip) =>
-          Math.abs(clip.pitch - pitch) < Math.abs(best.pitch - pitch) ? clip : best
-        ),
+    getNamedClip: (soundId, name) => getIndex(soundId).clipsByName.get(name),
+    findNearestClip: (soundId, pitch) =>
+      getIndex(soundId).pitchedClips.reduce((best, clip) =>
+        Math.abs(clip.pitch - pitch) < Math.abs(best.pitch - pitch) ? clip : best
+      ),
   };
 }

@@ -10,6 +10,8 @@ const TAKES = [
   { semitones: -0.16, brightness: 0.75, decay: 6 },
 ];
 
+const MIN_PLAYBACK_RATE = 2 ** (Math.min(...TAKES.map(({ semitones }) => semitones)) / 12);
+
 const TONES = [
   { upTo: 44, cutoff: 4500 },
   { upTo: 84, cutoff: 9000 },
@@ -17,8 +19,8 @@ const TONES = [
 ];
 
 /** A stroke this soon after another on the same drum is given a different take. */
-export const ROTATION_SECONDS = 0.55;
-export const LONGEST_STROKE = 3;
+const ROTATION_SECONDS = 0.55;
+const LONGEST_STROKE = 3;
 
 const CHOKE_SECONDS = 0.045;
 /** A cymbal is one piece of metal: after this many more strokes, an old ring has merged in theirs. */
@@ -59,6 +61,14 @@ function swellOf({ duration }, { crest, release }) {
   return { rise, hold: rise, release: duration - rise + release };
 }
 
+/** An upper bound on how long the drum `note` sounds, in seconds. It needs no other notes. */
+export function getMaxDrumSeconds(note, bank) {
+  const { name, swell } = DRUMS_BY_KEY.get(note.pitch);
+  if (swell) return note.duration + swell.release;
+  const { samples, sampleRate } = bank.getNamedClip(note.sound, name);
+  return samples.length / sampleRate / MIN_PLAYBACK_RATE;
+}
+
 /**
  * @param {object[]} strokes The drum notes around it, in order of time.
  * @returns {import('./voices.js').Playing}
@@ -67,10 +77,11 @@ export function playDrum(strokes, index, { bank, cache }) {
   const note = strokes[index];
   const drum = DRUMS_BY_KEY.get(note.pitch);
   const take = drum.swell ? toFrames(note.time) % TAKES.length : takeOf(strokes, index);
-  const { cutoff } = TONES.find(({ upTo }) => note.velocity <= upTo);
-  const wave = cache.find(`${note.sound} ${note.pitch} ${take} ${cutoff}`, () => {
+  const toneIndex = TONES.findIndex(({ upTo }) => note.velocity <= upTo);
+  const wave = cache.getWave(note.sound, note.pitch, toneIndex * TAKES.length + take, () => {
+    const { cutoff } = TONES[toneIndex];
     const { semitones, brightness, decay } = TAKES[take];
-    const clip = bank.stroke(note.sound, drum.name);
+    const clip = bank.getNamedClip(note.sound, drum.name);
     return { clip, semitones, cutoff: cutoff * brightness, decay: drum.swell ? Infinity : decay };
   });
   const { rise, hold, release } = drum.swell

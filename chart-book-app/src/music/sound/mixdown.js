@@ -1,34 +1,65 @@
 import { BLOCK_FRAMES, GAIN_BITS } from './frames.js';
-import { ECHO_BITS } from './room.js';
 
-/** Peaks above -5 dBFS are bent so that they never reach -1.5 dBFS. */
-const KNEE = 18400;
-const SPAN = 27500 - KNEE;
+/** The soft clipper is linear up to -5 dBFS and approaches -1.5 dBFS. */
+const CLIP_KNEE = 18400;
+const CLIP_RANGE = 27500 - CLIP_KNEE;
 
-function bend(sample) {
-  const excess = Math.abs(sample) - KNEE;
-  return Math.sign(sample) * (KNEE + (((excess * SPAN) / (excess + SPAN)) | 0));
+function applySoftClip(sample) {
+  const excess = Math.abs(sample) - CLIP_KNEE;
+  return Math.sign(sample) * (CLIP_KNEE + (((excess * CLIP_RANGE) / (excess + CLIP_RANGE)) | 0));
 }
 
-/** Seats one block of the buses in the room, and writes it to `output` as stereo from `at`. */
-export function mixDown([centre, farLeft, left, right, farRight], room, block, output, at) {
-  const { left: leftEchoes, right: rightEchoes } = room.echoesAt(block);
-  const heard = room.inputAt(block);
-  for (let i = 0; i < BLOCK_FRAMES; i++) {
-    const a = farLeft[i];
-    const b = left[i];
-    const c = right[i];
-    const d = farRight[i];
-    const seated = (a + b + c + d) >> GAIN_BITS;
-    heard[i] = seated;
-    const middle = seated + (centre[i] >> GAIN_BITS);
-    // The far seats are 7 dB louder on their own side, and the near seats 2 dB.
-    const side = (((a - d) >> 3) * 3 + ((b - c) >> 3)) >> GAIN_BITS;
-    const before = i >> 1;
-    const after = i - before;
-    const l = middle + side + ((leftEchoes[before] + leftEchoes[after]) >> (ECHO_BITS + 1));
-    const r = middle - side + ((rightEchoes[before] + rightEchoes[after]) >> (ECHO_BITS + 1));
-    output[at++] = l > KNEE || l < -KNEE ? bend(l) : l;
-    output[at++] = r > KNEE || r < -KNEE ? bend(r) : r;
-  }
+/** The mixer's arrays are fixed for its lifetime, which lets a JIT treat them as constants. */
+export function createStereoMixer(buses, reverb) {
+  const [centreSamples, farLeftSamples, leftSamples, rightSamples, farRightSamples] = buses;
+  const { input: sendSamples, left: wetLeftSamples, right: wetRightSamples } = reverb;
+  const packedFrames = new Int32Array(BLOCK_FRAMES);
+
+  /**
+   * Pans one block of `buses`, adds the output of `reverb` and fills its next input.
+   * @returns {Int32Array} One element a frame: left in the low 16 bits, right in the high.
+   */
+  return function mixToStereo() {
+    // An interpreter reads locals faster than closure or module bindings.
+    const centreBus = centreSamples;
+    const farLeftBus = farLeftSamples;
+    const leftBus = leftSamples;
+    const rightBus = rightSamples;
+    const farRightBus = farRightSamples;
+    const reverbInput = sendSamples;
+    const reverbLeft = wetLeftSamples;
+    const reverbRight = wetRightSamples;
+    const output = packedFrames;
+    const gainBits = GAIN_BITS;
+    const maxLinear = CLIP_KNEE;
+    const minLinear = -CLIP_KNEE;
+
+    let latestLeft = reverbLeft[0];
+    let latestRight = reverbRight[0];
+    for (let i = 0, end = output.length; i < end; i++) {
+      const farLeft = farLeftBus[i];
+      const nearLeft = leftBus[i];
+      const nearRight = rightBus[i];
+      const farRight = farRightBus[i];
+      const send = (farLeft + nearLeft + nearRight + farRight) >> gainBits;
+      reverbInput[i] = send;
+      const mid = send + (centreBus[i] >> gainBits);
+      // The far buses are 7 dB louder on their own side, and the near buses 2 dB.
+      const side = (((farLeft - farRight) >> 3) * 3 + ((nearLeft - nearRight) >> 3)) >> gainBits;
+
+      // The reverb runs at half rate, so an odd frame takes the mean of two of its samples.
+      const earlierLeft = latestLeft;
+      const earlierRight = latestRight;
+      if (i & 1) {
+        latestLeft = reverbLeft[(i + 1) >> 1];
+        latestRight = reverbRight[(i + 1) >> 1];
+      }
+      let left = mid + side + ((earlierLeft + latestLeft) >> 4);
+      let right = mid - side + ((earlierRight + latestRight) >> 4);
+      if (left > maxLinear || left < minLinear) left = applySoftClip(left);
+      if (right > maxLinear || right < minLinear) right = applySoftClip(right);
+      output[i] = (right << 16) | (left & 0xffff);
+    }
+    return output;
+  };
 }

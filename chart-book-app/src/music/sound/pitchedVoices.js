@@ -11,6 +11,10 @@ const TONES = [
 const PALM_MUTE = { overtones: 2, hertz: 500, decay: 0.11 };
 const DEAD_DECIBELS = -7;
 
+// Cache layers that follow the indexes of TONES.
+const MUTED_LAYER = TONES.length;
+const DEAD_LAYER = MUTED_LAYER + 1;
+
 /** The seconds that a note takes to stop once it is let go. */
 const RELEASES = {
   keys: 0.2,
@@ -24,9 +28,10 @@ const RELEASES = {
 };
 
 function ringingWave({ sound, pitch, velocity, touch }, { bank, cache }) {
-  const tone = touch === 'muted' ? PALM_MUTE : TONES.find(({ upTo }) => velocity <= upTo);
-  return cache.find(`${sound} ${pitch} ${tone.hertz}`, () => {
-    const clip = bank.nearestNote(sound, pitch);
+  const layer = touch === 'muted' ? MUTED_LAYER : TONES.findIndex(({ upTo }) => velocity <= upTo);
+  return cache.getWave(sound, pitch, layer, () => {
+    const tone = layer === MUTED_LAYER ? PALM_MUTE : TONES[layer];
+    const clip = bank.findNearestClip(sound, pitch);
     const cutoff = tone.overtones * Midi.midiToFreq(pitch) + tone.hertz;
     return { clip, semitones: pitch - clip.pitch, cutoff, decay: tone.decay };
   });
@@ -34,10 +39,10 @@ function ringingWave({ sound, pitch, velocity, touch }, { bank, cache }) {
 
 /** Each string of a scratch gets a different speed, so that together they do not sound hollow. */
 function deadWave({ sound, pitch }, { bank, cache }) {
-  return cache.find(`${sound} ${pitch} dead`, () => {
-    const clip = bank.stroke(sound, 'dead');
+  return cache.getWave(sound, pitch, DEAD_LAYER, () => {
+    const clip = bank.getNamedClip(sound, 'dead');
     if (clip) return { clip, semitones: (pitch % 11) * 0.7 - 3.5 };
-    const nearest = bank.nearestNote(sound, pitch);
+    const nearest = bank.findNearestClip(sound, pitch);
     return { clip: nearest, semitones: pitch - nearest.pitch, decay: 0.02 };
   });
 }

@@ -1,7 +1,7 @@
-import { createBuses } from './buses.js';
+import { createBusMixer } from './busMixer.js';
 import { BLOCK_FRAMES, toFrames } from './frames.js';
-import { mixDown } from './mixdown.js';
-import { ROOM_FRAMES, createRoom } from './room.js';
+import { createStereoMixer } from './mixdown.js';
+import { REVERB_FRAMES, createReverb } from './reverb.js';
 import { soundAlike, voicesBetween } from './voices.js';
 import { createWaveCache } from './waveCache.js';
 
@@ -13,23 +13,25 @@ export { SAMPLE_RATE } from './frames.js';
  */
 export const RING_SECONDS = 4;
 
-const PREPARED_FRAMES = toFrames(0.5);
+const PREPARED_FRAMES = toFrames(0.25);
 
 const blockStart = (frame) => Math.floor(frame / BLOCK_FRAMES) * BLOCK_FRAMES;
 
 /** Turns notes into 16-bit stereo, with the clips that `bank` holds at the time. */
-export function createRenderer(bank, cache = createWaveCache()) {
+export function createRenderer(bank) {
+  const cache = createWaveCache();
   const sources = { bank, cache };
-  const sumVoices = createBuses();
-  const room = createRoom();
+  const { buses, sumVoices } = createBusMixer();
+  const reverb = createReverb();
+  const mixToStereo = createStereoMixer(buses, reverb);
   let last = null;
 
-  /** Whether the room has just heard what leads up to `block`, as when spans follow each other. */
-  const isRoomReady = (voices, block) =>
-    last?.block === block && soundAlike(last.voices, voices, block - ROOM_FRAMES, block);
+  /** Whether the reverb's state already matches `voices` up to `block`, as for consecutive spans. */
+  const isReverbPrimed = (voices, block) =>
+    last?.block === block && soundAlike(last.voices, voices, block - REVERB_FRAMES, block);
 
   function mixBlocks(voices, from, to) {
-    const output = new Int16Array(2 * (to - from));
+    const output = new Int32Array(to - from);
     let sounding = [];
     let next = 0;
     for (let block = from; block < to; block += BLOCK_FRAMES) {
@@ -40,9 +42,11 @@ export function createRenderer(bank, cache = createWaveCache()) {
         const needed = Math.min(end, blockEnd) - start;
         if (wave.filled < needed) cache.fill(wave, needed, end - start);
       }
-      mixDown(sumVoices(sounding, block), room, block, output, 2 * (block - from));
+      reverb.advanceTo(block);
+      sumVoices(sounding, block);
+      output.set(mixToStereo(), block - from);
     }
-    return output;
+    return new Int16Array(output.buffer);
   }
 
   return {
@@ -55,15 +59,15 @@ export function createRenderer(bank, cache = createWaveCache()) {
       const endFrame = startFrame + frameCount;
       const from = blockStart(startFrame);
       const to = blockStart(endFrame + BLOCK_FRAMES - 1);
-      const voices = voicesBetween(notes, from - ROOM_FRAMES, to, mixer, sources);
-      if (!isRoomReady(voices, from)) {
-        room.empty();
+      const voices = voicesBetween(notes, from - REVERB_FRAMES, to, mixer, sources);
+      if (!isReverbPrimed(voices, from)) {
+        reverb.reset();
         const firstSound = blockStart(Math.min(from, voices[0]?.start ?? from));
-        mixBlocks(voices, Math.max(from - ROOM_FRAMES, firstSound), from);
+        mixBlocks(voices, Math.max(from - REVERB_FRAMES, firstSound), from);
       }
       const blocks = mixBlocks(voices, from, to);
       last = { voices, block: blockStart(endFrame) };
-      cache.trim();
+      cache.evictWaves(voices);
       const isWhole = from === startFrame && to === endFrame;
       return isWhole ? blocks : blocks.slice(2 * (startFrame - from), 2 * (endFrame - from));
     },
@@ -73,7 +77,7 @@ export function createRenderer(bank, cache = createWaveCache()) {
       for (const { wave, start, end } of voicesBetween([note], -Infinity, Infinity, {}, sources)) {
         cache.fill(wave, Math.min(end - start, PREPARED_FRAMES), end - start);
       }
-      cache.trim();
+      cache.evictWaves(last?.voices ?? []);
     },
   };
 }

@@ -1,8 +1,8 @@
 import { SOUNDS } from '../band/sounds.js';
 import { gainOf, volumeOf } from './balance.js';
 import { DRUMS_BY_KEY } from './drumKit.js';
-import { LONGEST_STROKE, playDrum } from './drumVoices.js';
-import { BLOCK_FRAMES, toFrames } from './frames.js';
+import { getMaxDrumSeconds, playDrum } from './drumVoices.js';
+import { BLOCK_FRAMES, SAMPLE_RATE, toFrames } from './frames.js';
 import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
 
 /**
@@ -47,21 +47,30 @@ const isStroke = (note) => SOUNDS[note.sound].family === 'kit';
 
 /** @returns {Voice[]} Those that sound between two frames, in the order in which they start. */
 export function voicesBetween(notes, from, to, mixer, sources) {
+  // The margin of one block covers rounding to frames.
+  const earliestEnd = (from - BLOCK_FRAMES) / SAMPLE_RATE;
   const voices = [];
-  function add(note, ring, play) {
-    if (toFrames(note.time + note.duration + ring) + BLOCK_FRAMES < from) return;
+  const drumNotes = [];
+
+  function addVoice(note, playing) {
     const volume = volumeOf(mixer, note.role);
-    if (volume) voices.push(createVoice(note, play(), volume));
+    if (volume > 0) voices.push(createVoice(note, playing, volume));
   }
 
-  const strokes = [];
   for (const note of notes) {
     if (toFrames(note.time) >= to) continue;
-    if (!isStroke(note)) add(note, LONGEST_RELEASE, () => playPitched(note, sources));
-    else if (DRUMS_BY_KEY.has(note.pitch)) strokes.push(note);
+    if (isStroke(note)) {
+      if (DRUMS_BY_KEY.has(note.pitch)) drumNotes.push(note);
+    } else if (note.time + note.duration + LONGEST_RELEASE > earliestEnd) {
+      addVoice(note, playPitched(note, sources));
+    }
   }
-  strokes.sort((a, b) => a.time - b.time || a.velocity - b.velocity);
-  strokes.forEach((note, i) => add(note, LONGEST_STROKE, () => playDrum(strokes, i, sources)));
+  drumNotes.sort((a, b) => a.time - b.time || a.velocity - b.velocity);
+  drumNotes.forEach((note, index) => {
+    if (note.time + getMaxDrumSeconds(note, sources.bank) > earliestEnd) {
+      addVoice(note, playDrum(drumNotes, index, sources));
+    }
+  });
 
   return voices.filter(({ end }) => end > from).sort((a, b) => a.start - b.start);
 }

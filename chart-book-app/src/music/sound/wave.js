@@ -12,7 +12,7 @@ import { SAMPLE_RATE } from './frames.js';
  * @typedef {object} Wave A shaded clip at the output rate, worked out only as far as it was played.
  * @property {Int16Array} samples
  * @property {number} filled
- * @property {number} length Infinite for a sound that holds.
+ * @property {number} length MAX_FRAMES for a sound that sustains.
  */
 
 const PHASE_BITS = 20;
@@ -41,19 +41,27 @@ const splineWeights = () =>
     (x) => (x - 1) * x * (x / 2),
   ].map(weightTable));
 
+/**
+ * Stands in for Infinity. A field that changes from integer to float deprecates the object's hidden
+ * class in V8, which sends the resampler into a deoptimisation loop.
+ */
+const MAX_FRAMES = 2 ** 30 - 1;
+
+const toFrameCount = (frames) => Math.min(frames, MAX_FRAMES) | 0;
+
 /** @returns {Wave} */
 export function createWave({ clip, semitones, cutoff = Infinity, decay = Infinity }) {
   const speed = (2 ** (semitones / 12) * clip.sampleRate) / SAMPLE_RATE;
   const repeats = clip.loopFrames ? QUIET_DECAYS / Math.log(1 / clip.loopGain) : 0;
-  const clipFrames = clip.samples.length + repeats * (clip.loopFrames ?? 0);
+  const clipFrames = clip.samples.length + repeats * clip.loopFrames;
   return {
     samples: new Int16Array(0),
     filled: 0,
-    length: Math.floor(Math.min(clipFrames / speed, QUIET_DECAYS * decay * SAMPLE_RATE)),
+    length: toFrameCount(Math.min(clipFrames / speed, QUIET_DECAYS * decay * SAMPLE_RATE)),
     clip,
     step: Math.round(speed * (1 << PHASE_BITS)),
     openness: Math.round((1 - Math.exp((-2 * Math.PI * cutoff) / SAMPLE_RATE)) * (1 << 12)),
-    decayFrames: decay * SAMPLE_RATE,
+    decayFrames: toFrameCount(decay * SAMPLE_RATE),
     dulled: 0,
   };
 }
@@ -89,19 +97,24 @@ function fillStretch(wave) {
   const slope = ((levelAt(wave, end) - level) / STRETCH_FRAMES) | 0;
   let phase = (filled * step) & PHASE_MASK;
   let { dulled } = wave;
+  // An interpreter reads locals faster than module bindings, and folds no constants.
+  const phaseBits = PHASE_BITS;
+  const phaseMask = PHASE_MASK;
+  const tableShift = PHASE_BITS - TABLE_BITS;
+  const levelShift = LEVEL_BITS - 13;
   for (let i = filled, at = 0; i < end; i++) {
-    const point = phase >> (PHASE_BITS - TABLE_BITS);
+    const point = phase >> tableShift;
     const sample =
       source[at] * first[point] +
       source[at + 1] * second[point] +
       source[at + 2] * third[point] +
       source[at + 3] * fourth[point];
     dulled += (((sample >> 12) - dulled) * openness + (1 << 11)) >> 12;
-    samples[i] = (dulled * (level >> (LEVEL_BITS - 13)) + (1 << 14)) >> 15;
+    samples[i] = (dulled * (level >> levelShift) + (1 << 14)) >> 15;
     level += slope;
     phase += step;
-    at += phase >> PHASE_BITS;
-    phase &= PHASE_MASK;
+    at += phase >> phaseBits;
+    phase &= phaseMask;
   }
   wave.dulled = dulled;
   wave.filled = end;
