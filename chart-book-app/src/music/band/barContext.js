@@ -101,7 +101,7 @@ export function* generateBarContexts(timeline, startIndex, seed) {
     yield {
       ...arranged,
       barIndex,
-      bar,
+      bar: next ? { ...bar, nextMeasure: next.bar.measure } : bar,
       beatCount,
       beatSeconds: (bar.duration - (bar.ringSeconds ?? 0)) / beatCount,
       patternBar: bar.isEnding ? bar.step - ending.startStep : barIndex + claveOffset,

@@ -39,10 +39,19 @@ const NOTE_GAP_SECONDS = 0.015;
 /** The fraction of a note's length by which its start may be delayed. */
 const MAX_DELAY_FRACTION = 0.75;
 
-/** In an ending figure a part keeps its sound and voicing, and takes its pattern from the figure. */
+/** The fuller voicing types that replace light ones in an ending figure. */
+const FIGURE_VOICINGS = { rootless: 'spread', shell: 'spread' };
+
+/** In an ending figure a part keeps its sound, and takes its pattern from the figure. */
 function createFigurePart({ sound, voicing, strumSeconds, isBluesy }, role, figure) {
   const pattern = role === 'extra' ? figure.comp : figure[role];
-  return { sound, voicing, strumSeconds, isBluesy, patterns: [pattern] };
+  return {
+    sound,
+    voicing: FIGURE_VOICINGS[voicing] ?? voicing,
+    strumSeconds,
+    isBluesy,
+    patterns: [pattern],
+  };
 }
 
 function playPart(player, compState) {

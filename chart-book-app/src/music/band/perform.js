@@ -29,6 +29,8 @@ import { createTimeline, getBarSeconds } from './timeline.js';
  * @typedef {object} PlayedBar
  * @property {number|null} measure The index of the written measure, or null in the count-in. Bars
  *   that the ending adds keep the index of the last measure.
+ * @property {number} [nextMeasure] The `measure` of the next bar after the count-in or this bar.
+ *   The last bar has none.
  * @property {number} pass
  * @property {number} step The index of the bar within its pass.
  * @property {number} time
@@ -47,9 +49,20 @@ import { createTimeline, getBarSeconds } from './timeline.js';
 /** A bar shorter than this is counted twice, since one is too short to convey the tempo. */
 const MIN_COUNT_IN_SECONDS = 1.2;
 
-function createCountInBars({ pass, step, tempo, timeSig, beats, key }) {
+function createCountInBars({ measure, pass, step, tempo, timeSig, beats, key }) {
   const duration = getBarSeconds(timeSig, tempo);
-  const bar = { measure: null, pass, step, duration, tempo, timeSig, beats, key, isCountIn: true };
+  const bar = {
+    measure: null,
+    nextMeasure: measure,
+    pass,
+    step,
+    duration,
+    tempo,
+    timeSig,
+    beats,
+    key,
+    isCountIn: true,
+  };
   return duration < MIN_COUNT_IN_SECONDS ? [bar, bar] : [bar];
 }
 

@@ -50,10 +50,12 @@ function writeNotes(tracks, barTick, barTicks, bar) {
 }
 
 /**
- * A format 1 Standard MIDI File with a track for each role. Tempo, meter and key are in the first.
+ * Encodes a format 1 Standard MIDI File with a track for each role. Tempo, meter and key are in the
+ * first. It yields the time of each bar in seconds, so that callers can pause or cancel.
  * @param {import('../band/perform.js').PerformOptions} options
+ * @returns {Generator<number, Uint8Array>}
  */
-export function writeMidi(song, options) {
+export function* encodeMidi(song, options) {
   const sounds = soundsFor(options);
   const roles = ROLES.filter((role) => sounds[role]);
   const tracks = Object.fromEntries(
@@ -67,6 +69,15 @@ export function writeMidi(song, options) {
     writeNotes(tracks, tick, barTicks, bar);
     tick += barTicks;
     before = bar;
+    yield bar.time;
   }
   return fileBytes(roles.map((role) => tracks[role].close(tick)));
+}
+
+/** Runs `encodeMidi` to completion, and returns the bytes of the file. */
+export function writeMidi(song, options) {
+  const encoder = encodeMidi(song, options);
+  let result = encoder.next();
+  while (!result.done) result = encoder.next();
+  return result.value;
 }

@@ -117,7 +117,7 @@ export function playChords(pattern, player) {
     maxMidBarDelay: 1,
     maxLength: part.maxLength,
     allowsEmptyBar: part.isImprovised,
-    insertedSymbol: 'x',
+    insertedSymbol: part.insertedStroke ?? 'x',
     approachSymbols: '<>',
     getWeight: getStrokeWeight,
   };

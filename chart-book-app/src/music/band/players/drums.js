@@ -8,7 +8,7 @@ const STROKE_ACCENTS = { X: 1.18, x: 1, o: 0.76, g: 0.44, '?': 0.46, f: 0.3, z: 
 
 const OPTIONAL_STROKE_PROBABILITY = 0.45;
 const ROLL_BOUNCE_COUNT = 4;
-const MAX_ROLL_BOUNCE_SECONDS = 0.045;
+const MAX_ROLL_BOUNCE_SECONDS = 0.032;
 const FILL_CRESCENDO_PER_BEAT = 0.06;
 
 const TIMEKEEPING_DRUMS = ['closedHat', 'openHat', 'ride', 'rideBell', 'shell'];

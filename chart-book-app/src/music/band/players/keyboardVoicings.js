@@ -7,7 +7,13 @@ const LOW_INTERVAL_LIMITS = { 1: 52, 2: 51 };
 const MIN_PITCH = 48;
 const TOP_PITCH_TOLERANCE = 8;
 
-const COSTS = { halfStepUnderTop: 2.5, cluster: 2, minorNinth: 3, alternativeTones: 0.15 };
+const COSTS = {
+  halfStepUnderTop: 2.5,
+  outerSecond: 0.45,
+  cluster: 2,
+  minorNinth: 3,
+  alternativeTones: 0.15,
+};
 
 /** Scale steps above the lowest note: three fourths, or two fourths and a third. */
 const QUARTAL_STEPS = [
@@ -25,6 +31,8 @@ const isAboveLowLimits = (pitches) =>
 
 function getDissonanceCost(pitches) {
   let cost = 0;
+  if (pitches[1] - pitches[0] <= 2) cost += COSTS.outerSecond;
+  if (pitches.at(-1) - pitches.at(-2) === 2) cost += COSTS.outerSecond;
   if (pitches.at(-1) - pitches.at(-2) === 1) cost += COSTS.halfStepUnderTop;
   if (pitches.some((pitch, index) => pitches[index + 2] - pitch <= 3)) cost += COSTS.cluster;
   if (pitches.some((pitch) => pitches.includes(pitch + 13))) cost += COSTS.minorNinth;

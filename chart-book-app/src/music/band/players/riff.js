@@ -12,15 +12,19 @@ import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
 //   x       a dead note
 const LOWER_DEGREES = { s: 5, l: 6, t: 7 };
 const FLAT_FIFTH = 6;
-const DEFAULT_ROOT_RANGE = 13;
+const DEFAULT_ROOT_RANGE = 12;
+/** A run may lead to a root this many semitones above the root range. */
+const RUN_TARGET_MARGIN = 4;
+/** Semitones above the lowest pitch, past which a fifth is played below its root instead. */
+const MAX_FIFTH_HEIGHT = 20;
 
 const ACCENTS = { downbeat: 1.03, plain: 0.98, pickup: 0.87, dead: 0.8 };
 
 /** Selects the octave of the bass note: near `previousPitch`, and within the part's root range. */
-function selectRootPitch({ bass }, previousPitch, part) {
+function selectRootPitch({ bass }, previousPitch, part, margin = 0) {
   const { minRoot = BASS_MIN_PITCH, rootRange = DEFAULT_ROOT_RANGE } = part;
   const lowPitch = transposeAbove(minRoot, bass);
-  if (lowPitch + 12 > minRoot + rootRange) return lowPitch;
+  if (lowPitch + 12 > minRoot + rootRange + margin) return lowPitch;
   const center = minRoot + rootRange / 2;
   return findMinimum(
     [lowPitch, lowPitch + 12],
@@ -35,8 +39,9 @@ function getSymbolPitch(symbol, harmony, rootPitch, part) {
   if (symbol === 'b') return rootPitch + FLAT_FIFTH;
   const degree = LOWER_DEGREES[symbol] ?? Number(symbol);
   const pitch = rootPitch + getDegreeSemitones(harmony, degree, isBluesy);
-  const isLowered = pitch > maxPitch || (symbol in LOWER_DEGREES && pitch - 12 >= minPitch);
-  return isLowered ? pitch - 12 : pitch;
+  const isHighFifth = degree === 5 && !part.restartsOnChange && pitch > minPitch + MAX_FIFTH_HEIGHT;
+  const fitsBelow = symbol in LOWER_DEGREES && pitch - 12 >= minPitch;
+  return pitch > maxPitch || isHighFifth || fitsBelow ? pitch - 12 : pitch;
 }
 
 function getAccent({ beat, length, symbol }, beatAccents = [1]) {
@@ -68,6 +73,15 @@ function getAlignedHits(pattern, { part, context, state }) {
   if (!part.restartsOnChange) return alignHits(getBarHits(pattern, context), context, rules, state);
   const hits = alignHits(getBarHits(pattern, context, state.barsOnChord), context, rules, state);
   return restartOnChanges(hits, getBarHits(pattern, context, 0));
+}
+
+/** Returns the bass note of the next bar, or undefined if that bar starts with no chord. */
+function selectTargetPitch(events, { part, context, state }) {
+  const nextHarmony = context.spans.at(-1).next?.harmony;
+  if (!nextHarmony) return undefined;
+  if (!state.endsInApproach) return selectRootPitch(nextHarmony, state.rootPitch, part);
+  const fromPitch = events.findLast(({ pitch }) => pitch !== undefined)?.pitch;
+  return selectRootPitch(nextHarmony, fromPitch, part, RUN_TARGET_MARGIN);
 }
 
 /** Sets the pitch of each approach note in `events`, working backward from its target. */
@@ -104,7 +118,9 @@ export function playRiff(pattern, player) {
 
   const events = hits.map((hit) => {
     const { beat, length, symbol, span } = hit;
-    state.rootPitch = selectRootPitch(span.harmony, state.rootPitch, part);
+    const isSameRoot = state.rootPitch % 12 === span.harmony.bass;
+    const margin = isSameRoot ? RUN_TARGET_MARGIN : 0;
+    state.rootPitch = selectRootPitch(span.harmony, state.rootPitch, part, margin);
     const event = { beat, length, pitch: undefined, accent: getAccent(hit, part.beatAccents) };
     if (symbol === 'x') return { ...event, pitch: state.rootPitch, touch: 'dead' };
     const isFirstOfChord = span !== statedSpan && (span.isChange || span === firstSpan);
@@ -116,10 +132,10 @@ export function playRiff(pattern, player) {
     return event;
   });
 
-  const nextHarmony = context.spans.at(-1).next?.harmony;
-  state.targetPitch = nextHarmony && selectRootPitch(nextHarmony, state.rootPitch, part);
   state.endsInApproach = events.length > 0 && events.at(-1).pitch === undefined;
+  state.targetPitch = selectTargetPitch(events, player);
   resolveApproaches(events, hits, player);
+  state.rootPitch = state.targetPitch ?? state.rootPitch;
   state.previousPitch = events.at(-1)?.pitch;
   return events;
 }

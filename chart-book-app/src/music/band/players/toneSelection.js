@@ -32,17 +32,18 @@ export function selectWrittenTones(harmony) {
   return [padDefiningTones(harmony, optionalTones, Math.min(4, tones.length))];
 }
 
-/** Adds a ninth to triads. */
+/** Adds a ninth to a triad, and replaces the root of a seventh chord with one. */
 export function selectAddNineTones(harmony) {
-  const { tones, third, fifth, scale, isSlash } = harmony;
-  const takesNinth = tones.length === 3 && third !== 2 && fifth === 7 && scale.includes(2);
-  return takesNinth && !isSlash ? [[...tones, 2]] : selectWrittenTones(harmony);
+  const { third, fifth, scale, isSlash } = harmony;
+  const takesNinth = third > 2 && fifth === 7 && scale.includes(2) && !isSlash;
+  return takesNinth ? [padDefiningTones(harmony, [2, fifth, 0], 4)] : selectWrittenTones(harmony);
 }
 
 /** Offers major triads both with and without a ninth. */
 export function selectPopTones(harmony) {
   const written = selectWrittenTones(harmony);
-  return harmony.third === 4 ? [...written, ...selectAddNineTones(harmony)] : written;
+  const isMajorTriad = harmony.third === 4 && harmony.tones.length === 3;
+  return isMajorTriad ? [...written, ...selectAddNineTones(harmony)] : written;
 }
 
 /** Omits the root, which the bass plays, in favor of a ninth and a thirteenth. */

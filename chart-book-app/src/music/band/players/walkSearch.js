@@ -24,6 +24,9 @@ const COSTS = {
   earlyChromaticTone: 1.2,
   nonChordToneOnBeatThree: 0.8,
   leapFromScaleTone: 3,
+  leapToScaleTone: 1,
+  missingBassNote: 1.4,
+  returnToFirstPitch: 1,
   directionChange: 0.45,
   secondLeap: 1.6,
   returnToPitch: 1.6,
@@ -55,6 +58,7 @@ export function searchWalkingLine(segment, random) {
   const { noteCount, firstPitch, previousPitch, targets, prefersHalfStep, stepCost } = segment;
   const toneTypes = classifyPitchClasses(segment.harmony);
   const randomCosts = toneTypes.map(() => random() * MAX_RANDOM_COST);
+  const isBassNote = (pitch) => pitch % 12 === segment.harmony.bass;
   const line = [firstPitch];
   let bestLine;
   let bestCost = Infinity;
@@ -84,14 +88,20 @@ export function searchWalkingLine(segment, random) {
     if (!isStep && stepCost < 0) cost -= stepCost;
     if (type === CHORD_TONE) return cost;
     if (index === 2 && noteCount === 4) cost += COSTS.nonChordToneOnBeatThree;
-    if (type === SCALE_TONE) return cost + COSTS.scaleTone;
-    if (index === noteCount - 1) return cost + COSTS.chromaticTone;
+    const isApproach = index === noteCount - 1;
+    if (type === SCALE_TONE) {
+      return cost + (isStep || isApproach ? COSTS.scaleTone : COSTS.leapToScaleTone);
+    }
+    if (isApproach) return cost + COSTS.chromaticTone;
     return isStep ? cost + COSTS.earlyChromaticTone : Infinity;
   }
 
   function getApproachCost(targetPitch) {
     const size = Math.abs(targetPitch - line[noteCount - 1]);
-    const cost = line.lastIndexOf(targetPitch) > 0 ? COSTS.earlyTarget : 0;
+    let cost = 0;
+    if (line.lastIndexOf(targetPitch) > 0) cost += COSTS.earlyTarget;
+    if (targetPitch === firstPitch) cost += COSTS.returnToFirstPitch;
+    if (!line.some(isBassNote)) cost += COSTS.missingBassNote;
     const isHalfStep = size === 1;
     if (!isHalfStep && !STRONG_APPROACH_INTERVALS.includes(size)) return cost + COSTS.weakApproach;
     return isHalfStep === prefersHalfStep ? cost : cost + COSTS.otherApproach;

@@ -12,7 +12,7 @@ const JAZZ_BALLAD = {
   bass: {
     sound: 'upright-bass',
     minRoot: MIN_ROOT_ABOVE_FIFTH,
-    patterns: ['1 - n -|1 - s -c', '1 -1 n -', '1 - 5 -c', '1 - - -c|1 - n -'],
+    patterns: ['1 -c n -|1 - s -c', '1 -1 n -c', '1 -a 5 -c', '1 - - -c|1 - n -'],
     leadIns: ['1 - 5 c', '1 - s -ww', '1 - 3 -c'],
     lifted: { patterns: ['1 -1 5 -c', '1 -5 3 c', '1 - 5 83c'] },
   },
@@ -33,6 +33,7 @@ const JAZZ_BALLAD = {
   comp: {
     sound: 'grand-piano',
     voicing: 'spread',
+    insertedStroke: 'r',
     isImprovised: true,
     isSustained: true,
     patterns: [
@@ -76,6 +77,7 @@ const EVEN_BALLAD = {
   comp: {
     sound: 'grand-piano',
     voicing: 'addNine',
+    insertedStroke: 'r',
     isSustained: true,
     patterns: [
       { chords: 't1 23 43 2.', low: '1 - - -' },
@@ -149,7 +151,7 @@ const TWELVE_EIGHT_BALLAD = {
   name: '12/8 Ballad',
   timeSig: '12/8',
   tempo: 60,
-  ending: ENDINGS.slowTriplets,
+  ending: ENDINGS.dooWop,
   preview: { key: 'C', bars: 'C A-|F G7|C A-|D-7 G7' },
   bass: {
     sound: 'finger-bass',

@@ -13,11 +13,11 @@ const BLUES_SHUFFLE = {
     isBluesy: true,
     restartsOnChange: true,
     patterns: ['1 3 5 6|7 6 5 3', '1 3 5 6|7 6 5 35', '1 3 5 65|7 6 5 3'],
-    leadIns: ['1 3 5 c'],
+    leadIns: ['1 3 5 c|7 6 5 c'],
     turnarounds: ['1 11 ww ww', '1 3 5 ccc'],
     lifted: {
       patterns: ['11 33 55 66|77 66 55 33', '11 33 55 66|88 77 66 55'],
-      leadIns: ['11 33 55 cc'],
+      leadIns: ['11 33 55 cc|77 66 55 cc'],
     },
   },
   drums: {
@@ -62,7 +62,7 @@ const SLOW_BLUES = {
   name: 'Slow Blues',
   timeSig: '12/8',
   tempo: 56,
-  ending: ENDINGS.slowTriplets,
+  ending: ENDINGS.slowBlues,
   preview: { key: 'G', bars: 'G7|C7|G7|D7' },
   bass: {
     sound: 'finger-bass',

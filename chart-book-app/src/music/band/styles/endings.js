@@ -149,7 +149,23 @@ export const ENDINGS = {
       },
     },
   },
-  slowTriplets: {
+  dooWop: {
+    ...JAZZ_HOLD,
+    hasRitardando: true,
+    figure: {
+      cadence: '1 - 5 -|1 - - -',
+      bass: '1 3-5 1 www|1 - - -',
+      comp: 'xpp xpp xxx X|r - - -',
+      drums: {
+        closedHat: 'xoo xoo . .|. . . .',
+        kick: 'x . x x|x . . .',
+        snare: '. x goo x..|. . . .',
+        floorTom: '. . goo .ox|. . . .',
+        crash: '. . . .|o . . .',
+      },
+    },
+  },
+  slowBlues: {
     ...JAZZ_HOLD,
     hasRitardando: true,
     figure: {
