@@ -1,3 +1,4 @@
+export const STAND_IN_ADDRESS = 'https://stand-in.test';
 export const STAND_IN_TOKEN = 'stand-in-token';
 export const STAND_IN_CODE = 'TEST-TEST-TEST-TEST-TEST';
 

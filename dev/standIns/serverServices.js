@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { createStandInAccounts } from './accounts.js';
+import { STAND_IN_ADDRESS, createStandInAccounts } from './accounts.js';
 import { createStandInBackups } from './backups.js';
 
 const copyInBrowser = async (blob) => new Blob([await blob.arrayBuffer()]);
@@ -15,5 +15,5 @@ export function createStandInServices({ hasAddressBar, newId, takeFiles }) {
   const copyOf = hasAddressBar ? copyInBrowser : (file) => copyOnPhone(file, newId());
   const backups = createStandInBackups(takeFiles, copyOf);
   const accounts = createStandInAccounts(backups.eraseStandInBackup);
-  return { accounts, backups, defaultServer: 'https://stand-in.test' };
+  return { accounts, backups, defaultServer: STAND_IN_ADDRESS };
 }
