@@ -5,7 +5,8 @@ const counted = (name, one, other) => ({
   [`${name}_other`]: `{{count, number}} ${other}`,
 });
 
-const WHEN = '{{date, datetime(dateStyle: medium; timeStyle: short)}}';
+const WHEN =
+  '{{date, datetime(year: numeric; month: short; day: numeric; hour: numeric; minute: 2-digit)}}';
 const NOTHING_NEW = 'There was nothing newer than what is on this device.';
 const NOTHING_YET = 'The book has no songs or playlists yet.';
 
