@@ -97,7 +97,7 @@ export function createProgression({ chart, ending, passes, isLoop, barCount, get
       if (change.chord.isRest) return change;
       const next = changes[index + 1] ?? findNextChange(barIndex, change.text);
       const harmony = getOrCreate(harmonies, `${change.text} ${next?.text} ${key}`, () =>
-        analyzeChord(change.chord, next?.chord, key)
+        analyzeChord(change.chord, next?.chord.isRest ? undefined : next?.chord, key)
       );
       return { ...change, harmony };
     });

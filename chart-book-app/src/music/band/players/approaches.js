@@ -17,6 +17,9 @@ const LINK_COSTS = { 1: 0, 2: 0, 5: 1.5, 7: 1.5 };
 const WEAK_LINK_COST = 5;
 const REPEATED_NOTE_COST = 6;
 
+/** A scale run falls to a target this many semitones above the bass note, and rises to any other. */
+const FALLING_RUN_INTERVALS = [1, 2, 7, 8, 9];
+
 function findLinkingTone({ harmony, fromPitch, targetPitch, minPitch }) {
   if (harmony.isSlash) return fromPitch;
   const lowestPitch = Math.max(minPitch, targetPitch - 7);
@@ -32,7 +35,8 @@ function findLinkingTone({ harmony, fromPitch, targetPitch, minPitch }) {
 /** Returns -1 for a run that starts below `targetPitch`, or 1 for one that starts above it. */
 function getRunSide(symbol, noteCount, { harmony, fromPitch, targetPitch, minPitch }) {
   // Scale runs go by pitch class, so that the bass and a guitar's bass strings agree.
-  if (symbol === 'w') return mod12(targetPitch - harmony.bass) <= 6 ? -1 : 1;
+  if (symbol === 'w')
+    return FALLING_RUN_INTERVALS.includes(mod12(targetPitch - harmony.bass)) ? 1 : -1;
   if (symbol === '>' || targetPitch - noteCount < minPitch) return 1;
   if (symbol === '<') return -1;
   const nearerSide = fromPitch > targetPitch ? 1 : -1;

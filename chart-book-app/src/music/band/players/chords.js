@@ -118,7 +118,7 @@ export function playChords(pattern, player) {
     maxLength: part.maxLength,
     allowsEmptyBar: part.isImprovised,
     insertedSymbol: part.insertedStroke ?? 'x',
-    approachSymbols: '<>',
+    approachSymbols: '<>O',
     getWeight: getStrokeWeight,
   };
   const hits = alignHits(getBarHits(pattern.chords ?? pattern, context), context, rules, state);

@@ -13,7 +13,7 @@ import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
 const LOWER_DEGREES = { s: 5, l: 6, t: 7 };
 const FLAT_FIFTH = 6;
 const DEFAULT_ROOT_RANGE = 12;
-/** A run may lead to a root this many semitones above the root range. */
+/** A run may lead to a root this many semitones above the root range, where it then stays. */
 const RUN_TARGET_MARGIN = 4;
 /** Semitones above the lowest pitch, past which a fifth is played below its root instead. */
 const MAX_FIFTH_HEIGHT = 20;
@@ -21,9 +21,10 @@ const MAX_FIFTH_HEIGHT = 20;
 const ACCENTS = { downbeat: 1.03, plain: 0.98, pickup: 0.87, dead: 0.8 };
 
 /** Selects the octave of the bass note: near `previousPitch`, and within the part's root range. */
-function selectRootPitch({ bass }, previousPitch, part, margin = 0) {
+function selectRootPitch({ bass }, previousPitch, part, isRunTarget = false) {
   const { minRoot = BASS_MIN_PITCH, rootRange = DEFAULT_ROOT_RANGE } = part;
   const lowPitch = transposeAbove(minRoot, bass);
+  const margin = isRunTarget || previousPitch === lowPitch + 12 ? RUN_TARGET_MARGIN : 0;
   if (lowPitch + 12 > minRoot + rootRange + margin) return lowPitch;
   const center = minRoot + rootRange / 2;
   return findMinimum(
@@ -81,7 +82,7 @@ function selectTargetPitch(events, { part, context, state }) {
   if (!nextHarmony) return undefined;
   if (!state.endsInApproach) return selectRootPitch(nextHarmony, state.rootPitch, part);
   const fromPitch = events.findLast(({ pitch }) => pitch !== undefined)?.pitch;
-  return selectRootPitch(nextHarmony, fromPitch, part, RUN_TARGET_MARGIN);
+  return selectRootPitch(nextHarmony, fromPitch, part, true);
 }
 
 /** Sets the pitch of each approach note in `events`, working backward from its target. */
@@ -118,9 +119,7 @@ export function playRiff(pattern, player) {
 
   const events = hits.map((hit) => {
     const { beat, length, symbol, span } = hit;
-    const isSameRoot = state.rootPitch % 12 === span.harmony.bass;
-    const margin = isSameRoot ? RUN_TARGET_MARGIN : 0;
-    state.rootPitch = selectRootPitch(span.harmony, state.rootPitch, part, margin);
+    state.rootPitch = selectRootPitch(span.harmony, state.rootPitch, part);
     const event = { beat, length, pitch: undefined, accent: getAccent(hit, part.beatAccents) };
     if (symbol === 'x') return { ...event, pitch: state.rootPitch, touch: 'dead' };
     const isFirstOfChord = span !== statedSpan && (span.isChange || span === firstSpan);

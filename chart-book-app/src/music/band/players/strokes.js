@@ -1,10 +1,4 @@
-import {
-  getDegreeSemitones,
-  isConsonant,
-  isScaleTone,
-  moveByScaleSteps,
-  transposeAbove,
-} from '../harmony.js';
+import { getDegreeSemitones, isConsonant, isScaleTone, transposeAbove } from '../harmony.js';
 import { GUITAR_MIN_PITCH, KEYBOARD_MIN_PITCH } from './ranges.js';
 
 /**
@@ -20,6 +14,8 @@ import { GUITAR_MIN_PITCH, KEYBOARD_MIN_PITCH } from './ranges.js';
  * @property {'muted'|'dead'} [touch]
  */
 
+const SUBDOMINANT_TONES = [5, 9, 0];
+
 const selectAll = (pitches) => pitches;
 const selectNone = () => [];
 const selectLowThree = (pitches) => pitches.slice(0, 3);
@@ -28,12 +24,18 @@ const selectAboveLowest = (pitches) => pitches.slice(1);
 const selectUpstroke = (pitches) => pitches.slice(pitches.length > 5 ? -4 : -3);
 const selectOctave = ([lowest]) => [lowest, lowest + 12];
 const selectDoubleOctave = ([lowest]) => [lowest - 12, lowest, lowest + 12];
+const selectSecondVoiceOctaves = (pitches) => selectDoubleOctave(pitches.slice(1));
 const selectHalfStepBelow = (pitches) => pitches.map((pitch) => pitch - 1);
 const selectHalfStepAbove = (pitches) => pitches.map((pitch) => pitch + 1);
 
-const selectUpperNeighbors = (pitches, harmony) => [
-  ...new Set(pitches.map((pitch) => moveByScaleSteps(harmony, pitch, 1))),
-];
+/** Raises each voice to the triad a fourth above the root, if that triad is in the scale. */
+function selectSubdominant(pitches, { root, fifth, scale, isSlash }) {
+  const isInScale = SUBDOMINANT_TONES.every((tone) => scale.includes(tone));
+  if (isSlash || fifth !== 7 || !isInScale) return pitches;
+  const raiseToTriad = (pitch) =>
+    Math.min(...SUBDOMINANT_TONES.map((tone) => transposeAbove(pitch, root + tone)));
+  return [...new Set(pitches.map(raiseToTriad))];
+}
 
 /** The tenth above a pianist's left-hand root. A slash chord takes the octave instead. */
 const selectTenth = (_pitches, { bass, third = 0, isSlash }) => [
@@ -76,6 +78,12 @@ const createBoogieSelector = (degree) => (pitches, harmony) => {
 };
 
 const FULL_CHORD = { select: selectAll, accent: 1, weight: 1 };
+const OCTAVES = {
+  select: selectDoubleOctave,
+  selectFretted: selectOctave,
+  accent: 1.05,
+  weight: 0.5,
+};
 const UPSTROKE = { ...FULL_CHORD, selectFretted: selectUpstroke, isUpstroke: true };
 
 /** @type {Object<string, ChordStroke>} */
@@ -92,11 +100,13 @@ export const CHORD_STROKES = {
   k: { select: selectNone, selectFretted: selectTopTwo, accent: 0.8, weight: 0, touch: 'dead' },
   l: { select: selectLowThree, accent: 0.88, weight: 0.5 },
   t: { select: selectTopTwo, accent: 0.84, weight: 0.5 },
-  o: { select: selectDoubleOctave, selectFretted: selectOctave, accent: 1.05, weight: 0.5 },
+  o: OCTAVES,
+  O: { ...OCTAVES, weight: 0 },
+  q: { ...OCTAVES, select: selectSecondVoiceOctaves },
   i: { select: selectAboveLowest, accent: 0.92, weight: 0.5 },
   F: { select: selectLowFifth, selectFretted: selectLowThree, accent: 1.1, weight: 0.5 },
   T: { select: selectTenth, selectFretted: selectNone, accent: 0.8, weight: 0 },
-  n: { select: selectUpperNeighbors, selectFretted: selectAll, accent: 0.92, weight: 0 },
+  n: { select: selectSubdominant, selectFretted: selectAll, accent: 0.92, weight: 0 },
   s: { select: selectSuspension, selectFretted: selectAll, accent: 1, weight: 0 },
   v: { select: selectMovingVoice, selectFretted: createVoiceSelector(1), accent: 0.74, weight: 0 },
   '<': { select: selectHalfStepBelow, accent: 0.86, weight: 0 },

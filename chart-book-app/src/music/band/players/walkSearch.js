@@ -81,7 +81,8 @@ export function searchWalkingLine(segment, random) {
     return cost;
   }
 
-  function getPitchCost(index, pitch, isStep) {
+  function getPitchCost(index, pitch, interval) {
+    const isStep = interval >= -2 && interval <= 2;
     const type = toneTypes[pitch % 12];
     let cost = randomCosts[pitch % 12];
     if (isStep && stepCost > 0) cost += stepCost;
@@ -93,7 +94,7 @@ export function searchWalkingLine(segment, random) {
       return cost + (isStep || isApproach ? COSTS.scaleTone : COSTS.leapToScaleTone);
     }
     if (isApproach) return cost + COSTS.chromaticTone;
-    return isStep ? cost + COSTS.earlyChromaticTone : Infinity;
+    return interval === 1 || interval === -1 ? cost + COSTS.earlyChromaticTone : Infinity;
   }
 
   function getApproachCost(targetPitch) {
@@ -131,7 +132,7 @@ export function searchWalkingLine(segment, random) {
       if (pitch < BASS_MIN_PITCH || pitch > BASS_MAX_PITCH) continue;
       const partialCost = lineCost + getMotionCost(noteIndex, pitch);
       if (partialCost >= bestCost) continue;
-      const cost = partialCost + getPitchCost(noteIndex, pitch, interval >= -2 && interval <= 2);
+      const cost = partialCost + getPitchCost(noteIndex, pitch, interval);
       line[noteIndex] = pitch;
       if (cost < bestCost) extendLine(noteIndex + 1, cost);
     }

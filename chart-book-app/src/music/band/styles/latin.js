@@ -46,7 +46,7 @@ const SON_MONTUNO = {
     sound: 'bright-piano',
     voicing: 'high',
     maxAnticipation: 0.5,
-    patterns: ['o io -i -o~|.i -o -i -o', 'o io -i -o~|.x -x -i -o', 'o 23 oi -o~|.i -o -i -o'],
+    patterns: ['o iq -i -o~|.i -q -i -O', 'o io -i -o~|.x -x -i -O', 'o 23 qi -o~|.i -o -q -O'],
     lifted: { voicing: 'treble' },
   },
 };

@@ -111,9 +111,17 @@ const POP_ROCK = {
     sound: 'bright-piano',
     voicing: 'pedalTop',
     maxAnticipation: 0.5,
-    patterns: ['x -x - p|x -s - x', 'x -x - px~~~|x -x - p', 'x p1 x p1|x -s -x -'],
+    patterns: [
+      { chords: 'x -x - p|x -s - x', low: '1 - 1 -' },
+      { chords: 'x -x - px~~~|x -x - p', low: '1 - 1 -1~~~|1 - 1 -' },
+      { chords: 'x p1 x p1|x -s -x -', low: '1 - 1 -' },
+    ],
     lifted: {
-      patterns: ['Xp px pp xp|Xp ps -p xp', 'Xp px pp xX~~|xp px pp xp', 'X xp X xp|X ps -x -p'],
+      patterns: [
+        { chords: 'Xp px pp xp|Xp ps -p xp', low: '1 -1 1 -' },
+        { chords: 'Xp px pp xX~~|xp px pp xp', low: '1 -1 1 -1~~~|1 -1 1 -' },
+        { chords: 'X xp X xp|X ps -x -p', low: '1 -1 1 -' },
+      ],
     },
   },
 };
