@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaylists } from '../../stores/hooks.js';
-import Sheet from '../common/Sheet.js';
-import ExportActions from '../exporting/ExportActions.js';
-import PlaylistShareActions from './PlaylistShareActions.js';
+import ExportSheet from '../exporting/ExportSheet.js';
+import PlaylistShareSheet from './PlaylistShareSheet.js';
 import SendActions from './SendActions.js';
 
 /** Shares and exports either a song (`open`, the value of useOpenSong) or a playlist. */
@@ -14,20 +13,17 @@ export default function ShareSheet({ open, playlistId, onClose }) {
 
   if (open) {
     return (
-      <Sheet title={t('share.title')} subtitle={open.song.title} onClose={onClose}>
+      <ExportSheet
+        title={t('share.title')}
+        subtitle={open.song.title}
+        documentTitle={open.song.title}
+        items={songItems}
+        onClose={onClose}
+      >
         <SendActions title={open.song.title} items={songItems} />
-        <ExportActions title={open.song.title} items={songItems} />
-      </Sheet>
+      </ExportSheet>
     );
   }
   if (!playlist || playlist.deleted) return null;
-  const subtitle = t('share.playlistSubtitle', {
-    name: playlist.name,
-    count: playlist.songIds.length,
-  });
-  return (
-    <Sheet title={t('share.title')} subtitle={subtitle} onClose={onClose}>
-      <PlaylistShareActions playlist={playlist} />
-    </Sheet>
-  );
+  return <PlaylistShareSheet playlist={playlist} onClose={onClose} />;
 }

@@ -97,9 +97,16 @@ export default function TakeWaveform({ take }) {
           </Svg>
         </View>
       </GestureDetector>
-      <Words look="secondary" color={seconds ? colors.teal : undefined} style={styles.time}>
-        {clockTime(seconds || durationSec)}
-      </Words>
+      <View>
+        {seconds > 0 && (
+          <Words look="secondary" color={colors.teal} style={styles.time}>
+            {clockTime(seconds)}
+          </Words>
+        )}
+        <Words look="secondary" style={styles.time}>
+          {clockTime(durationSec)}
+        </Words>
+      </View>
     </View>
   );
 }
@@ -107,5 +114,5 @@ export default function TakeWaveform({ take }) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   shape: { flex: 1, height: TOUCH_TARGET, paddingVertical: space.xs },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -29,6 +29,7 @@ export default {
     tempo: 'Tempo',
     tempoValue_one: '{{tempo}} BPM, once through',
     tempoValue_other: '{{tempo}} BPM, {{count}} times',
+    muted: 'Muted',
     practice: 'Practice',
     risingTempo: 'Tempo rises',
     changingKey: 'Key changes',
@@ -36,7 +37,6 @@ export default {
     lengthAndSize: '{{length}} · about {{megabytes, number}} MB',
   },
   refusal: {
-    noSongs: 'This playlist has no songs to export.',
     noChords: 'There are no chords to export. Add some in the editor first.',
     tooLong:
       'An audio export can last up to 2 hours. Lower the repeats or raise the tempo in the player.',

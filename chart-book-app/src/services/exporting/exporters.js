@@ -16,9 +16,8 @@ export const EXPORTERS = {
 
 export const playedSeconds = (item) => performanceSeconds(item.song, performanceOf(item));
 
-/** @returns {'noSongs'|'noChords'|'tooLong'|null} Why these songs cannot be exported so. */
+/** @returns {'noChords'|'tooLong'|null} Why these songs cannot be exported so. */
 export function refusalOf(format, items) {
-  if (!items.length) return 'noSongs';
   if (!items.some(({ song }) => hasChords(song))) return 'noChords';
   const { isPlayed } = EXPORTERS[format];
   return isPlayed && playedSeconds(items[0]) > LIMITS.audioExportSeconds ? 'tooLong' : null;

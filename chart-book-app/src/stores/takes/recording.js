@@ -3,6 +3,8 @@ import { createCapture } from '../../services/takes/capture.js';
 import { stampAfter } from '../../utils/timestamps.js';
 
 const IDLE = { phase: 'idle', recordedSeconds: 0, inputPeak: 0 };
+// The level falls by at most this factor for each input buffer, so short peaks stay readable.
+const PEAK_DECAY = 0.75;
 
 const isPlaying = ({ status, ownerId }, songId) =>
   ownerId === songId && (status === 'playing' || status === 'loading');
@@ -64,7 +66,8 @@ export function recordingSlice(services, { notices, player }, set, get) {
       onProgress({ seconds, peak }) {
         if (ending.hasCome) return;
         leaveBand ??= followBand(request, capture);
-        set({ phase: 'recording', recordedSeconds: Math.floor(seconds), inputPeak: peak });
+        const inputPeak = Math.max(peak, PEAK_DECAY * get().inputPeak);
+        set({ phase: 'recording', recordedSeconds: Math.floor(seconds), inputPeak });
       },
     });
     await capture.start().catch(() => playDespite('unavailable', request));
