@@ -22,20 +22,20 @@ export default function RangeSlider({
     onRelease?.(next);
   }
 
+  // Slider treats a `value` of 0 as unset and draws it at the minimum, so it gets offsets from that.
   return (
     <View {...adjustable({ label, value, valueText, range, onNudge: handleNudge })} style={style}>
       <View aria-hidden>
         <Slider
           tapToSeek
-          value={value}
-          minimumValue={range.min}
-          maximumValue={range.max}
+          value={value - range.min}
+          maximumValue={range.max - range.min}
           step={step}
           minimumTrackTintColor={color}
           maximumTrackTintColor={colors.strongBorder}
           thumbTintColor={colors.text}
-          onValueChange={onChange}
-          onSlidingComplete={onRelease}
+          onValueChange={(offset) => onChange?.(range.min + offset)}
+          onSlidingComplete={(offset) => onRelease?.(range.min + offset)}
           style={styles.slider}
         />
       </View>
