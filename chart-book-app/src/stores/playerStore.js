@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { previewSong } from '../music/band/styles.js';
+import { createPreviewSong } from '../music/band/stylePreview.js';
 import { hasChords } from '../music/chart/song.js';
 import { settingsFor } from '../music/chart/songSettings.js';
 import { createAudition } from '../services/playback/audition.js';
@@ -135,7 +135,7 @@ export function createPlayerStore(services, { notices, preferences }) {
         if (run) isPausedByPreview = true;
         get().pause();
         get().stopPreview();
-        const song = previewSong(style);
+        const song = createPreviewSong(style);
         const course = { song, settings: settingsFor(song), key: song.key, seed: newSeed() };
         preview = startRun(services, course, startAt(), {
           onEnd(reason) {

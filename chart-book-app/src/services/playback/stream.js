@@ -14,7 +14,8 @@ import { createChunkQueue, framesIn } from './chunkQueue.js';
  */
 
 const CHUNK_FRAMES = SAMPLE_RATE;
-const SLICE_FRAMES = 8192;
+/** The frames rendered between two chances to yield the thread. */
+export const SLICE_FRAMES = 2048;
 const QUEUED_FRAMES = 8 * SAMPLE_RATE;
 // With less than this queued, the sound comes before the screen.
 const LOW_FRAMES = 1.5 * SAMPLE_RATE;
