@@ -17,7 +17,7 @@ const PROCESSOR_SOURCE = `registerProcessor('output-capture', class extends Audi
   }
 });`;
 
-/** Runs in the page. It routes the `destination` of each AudioContext through the processor. */
+/** Runs in the page. It taps the `destination` of the first AudioContext, which is the speaker's. */
 function patchAudioContext({ processorSource, keepsSamples }) {
   // A run of zeros this long separates two sound ranges.
   const MIN_SILENCE_FRAMES = 64;
@@ -26,6 +26,12 @@ function patchAudioContext({ processorSource, keepsSamples }) {
   );
   const capture = { context: null, blocks: [], soundRanges: [], frameCount: 0, silentFrames: 0 };
   window.audioCapture = capture;
+
+  /** Converts a `performance.now()` time to the context time that is at the output then. */
+  capture.toOutputSeconds = (timeMs) => {
+    const { contextTime, performanceTime } = capture.context.getOutputTimestamp();
+    return contextTime + (timeMs - performanceTime) / 1000;
+  };
 
   function handleBlock({ data: { startFrame, pcm } }) {
     pcm.forEach((sample, i) => {
@@ -45,6 +51,15 @@ function patchAudioContext({ processorSource, keepsSamples }) {
     #output = null;
     #processorReady = Promise.resolve();
 
+    constructor(options) {
+      super(options);
+      if (capture.context) return;
+      capture.context = this;
+      this.#output = new GainNode(this);
+      this.#output.connect(super.destination);
+      this.#processorReady = this.#connectProcessor();
+    }
+
     /** The context stays suspended while the processor loads, so no output is missed. */
     async #connectProcessor() {
       await super.suspend();
@@ -56,13 +71,7 @@ function patchAudioContext({ processorSource, keepsSamples }) {
     }
 
     get destination() {
-      if (!this.#output) {
-        capture.context = this;
-        this.#output = new GainNode(this);
-        this.#output.connect(super.destination);
-        this.#processorReady = this.#connectProcessor();
-      }
-      return this.#output;
+      return this.#output ?? super.destination;
     }
 
     resume() {
