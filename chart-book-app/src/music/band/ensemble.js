@@ -36,6 +36,8 @@ const VELOCITY_JITTER = 0.1;
 /** The whole range of timing jitter. Good players deviate by only a few milliseconds. */
 const TIMING_JITTER_SECONDS = 0.006;
 const NOTE_GAP_SECONDS = 0.015;
+/** Swing can map an eighth onto the triplet after it, which would leave it no length. */
+const MIN_NOTE_SECONDS = 0.03;
 /** The fraction of a note's length by which its start may be delayed. */
 const MAX_DELAY_FRACTION = 0.75;
 
@@ -76,7 +78,8 @@ function convertToNotes(events, player, { gainDb, mapBeat, barTime }) {
     previousBeat = beat;
     const onset = mapBeat(beat) * beatSeconds;
     const isFinalNote = bar.ringSeconds && beat + length >= beatCount;
-    const end = isFinalNote ? bar.duration : mapBeat(beat + length) * beatSeconds;
+    const writtenEnd = isFinalNote ? bar.duration : mapBeat(beat + length) * beatSeconds;
+    const end = Math.max(writtenEnd, onset + MIN_NOTE_SECONDS);
     const maxDelay = (Math.min(end, bar.duration) - onset) * MAX_DELAY_FRACTION;
     const start = Math.max(0, onset + Math.min((part.lagSeconds ?? 0) + jitter + delay, maxDelay));
     const duration = Math.max(end - start - NOTE_GAP_SECONDS, (end - start) / 2);

@@ -84,10 +84,10 @@ export function createBeatMap(style, { bar, beatCount, overrideNames }) {
   const feel = (overrideNames.includes('bridge') && style.feel.bridge) || style.feel;
   const { isCompound, lower, pulses } = meterOf(bar.timeSig);
   const isCompoundStyle = meterOf(style.timeSig).isCompound;
-  // In x/8 meters the eighths are even, and a dotted pulse divides a pair of notes 2:1.
-  if (lower === 8 && !isCompoundStyle) return createSwing(isCompound ? TRIPLET_RATIO : 1);
-  if (feel.lilt) return (beat) => warpBeat(beat, feel.lilt);
-  if (isCompoundStyle) return createSwing(TRIPLET_RATIO);
+  // 3/8, 5/8 and 7/8 are counted in eighths, so those stay even.
+  if (lower === 8 && !isCompound) return createSwing(1);
+  if (feel.lilt && isCompound === isCompoundStyle) return (beat) => warpBeat(beat, feel.lilt);
+  if (isCompound || isCompoundStyle) return createSwing(TRIPLET_RATIO);
   const ratio = getSwingRatio(feel, style.tempo, (bar.tempo * beatCount) / pulses);
   return createSwing(ratio, feel.swingsSixteenths ? 0.5 : 1);
 }

@@ -14,7 +14,16 @@
 
 const EPSILON = 1e-6;
 
+/** In beats. A hit nearer than this to an off-beat change would sound as a flam with it. */
+const MIN_DISTANCE_TO_CHANGE = 0.2;
+
 const isOffBeat = (beat) => beat % 1 !== 0;
+
+const collidesWithChange = ({ beat }, spans) =>
+  spans.some(
+    ({ start }) =>
+      isOffBeat(start) && beat !== start && Math.abs(beat - start) < MIN_DISTANCE_TO_CHANGE
+  );
 
 /** Whether `hit`, which starts in `span`, plays the chord of the next span. */
 function isAnticipation(hit, nextHit, span, context, rules) {
@@ -36,6 +45,7 @@ function assignSpans(hits, context, rules, tiedBeats) {
   hits.forEach((hit, index) => {
     while (hit.beat >= span.end) span = span.next;
     if (hit.beat < tiedBeats - EPSILON || !span.harmony) return;
+    if (collidesWithChange(hit, context.spans)) return;
     const owner = isAnticipation(hit, hits[index + 1], span, context, rules) ? span.next : span;
     const length = Math.min(hit.length, owner.end - hit.beat);
     aligned.push({ beat: hit.beat, length, symbol: hit.symbol, span: owner });

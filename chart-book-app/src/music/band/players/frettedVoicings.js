@@ -11,6 +11,7 @@ const NINTH_QUALITIES = { 7: '9', '-7': '-9', '^7': '^9', '^': '^9', 6: '69', '7
 const SIXTH_QUALITIES = { '': '6', '-': '-6', 6: '69' };
 const POWER_CHORD_QUALITIES = ['', '-', '5'];
 
+const MIN_MOVABLE_SHAPES = 2;
 const COSTS = { openString: 3, movableRank: 0.3, openShapeRank: 6, noExtension: 0.9 };
 
 /** Returns the quality that adds `extensions` to the chord, if its scale allows them. */
@@ -77,8 +78,9 @@ export function listFrettedVoicings(harmony, voicingType, sound) {
     }));
   const extendedQuality = findExtendedQuality(harmony, extensions);
   if (!extendedQuality) return listForQuality(chord.quality, 0);
-  return [
-    ...listForQuality(extendedQuality, 0),
-    ...listForQuality(chord.quality, COSTS.noExtension),
-  ];
+  const extendedVoicings = listForQuality(extendedQuality, 0);
+  // Finding shapes is the slowest step of composing, so the plain chord is only a fallback.
+  const movableCount = extendedVoicings.filter(({ cost }) => cost < COSTS.openString).length;
+  if (movableCount >= MIN_MOVABLE_SHAPES) return extendedVoicings;
+  return [...extendedVoicings, ...listForQuality(chord.quality, COSTS.noExtension)];
 }

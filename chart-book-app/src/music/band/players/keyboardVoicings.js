@@ -73,7 +73,7 @@ function listInversions(pitchClasses, { topPitch, spacing }) {
 
 /** Lists the stacks of fourths in the chord's scale that contain its defining tones. */
 function listQuartalVoicings(harmony, { topPitch }) {
-  if (harmony.isSlash || harmony.scale.length !== 7) return [];
+  if (harmony.isSlash || harmony.third === undefined || harmony.scale.length !== 7) return [];
   // On a plain minor seventh chord the whole mode is available, and any stack with a guide tone.
   const isModalMinor = harmony.definingTones.join() === '3,10';
   const definingTones = toneSet(harmony.definingTones, harmony.root);

@@ -82,7 +82,7 @@ const OCTAVES = {
   select: selectDoubleOctave,
   selectFretted: selectOctave,
   accent: 1.05,
-  weight: 0.5,
+  weight: 0.25,
 };
 const UPSTROKE = { ...FULL_CHORD, selectFretted: selectUpstroke, isUpstroke: true };
 
@@ -103,7 +103,7 @@ export const CHORD_STROKES = {
   o: OCTAVES,
   O: { ...OCTAVES, weight: 0 },
   q: { ...OCTAVES, select: selectSecondVoiceOctaves },
-  i: { select: selectAboveLowest, accent: 0.92, weight: 0.5 },
+  i: { select: selectAboveLowest, accent: 0.92, weight: 0.75 },
   F: { select: selectLowFifth, selectFretted: selectLowThree, accent: 1.1, weight: 0.5 },
   T: { select: selectTenth, selectFretted: selectNone, accent: 0.8, weight: 0 },
   n: { select: selectSubdominant, selectFretted: selectAll, accent: 0.92, weight: 0 },
