@@ -1,8 +1,10 @@
+import { performanceSeconds } from '../../music/band/perform.js';
 import { soundsFor } from '../../music/band/styles.js';
 import { writeM4a, writeWav } from '../../music/formats/audioFile.js';
-import { writeMidi } from '../../music/formats/midi.js';
+import { encodeMidi } from '../../music/formats/midi.js';
 import { bandSource } from '../../music/sound/bandSource.js';
 import { SAMPLE_RATE } from '../../music/sound/frames.js';
+import { createBreather } from '../../utils/slices.js';
 
 export const AUDIO_FORMATS = {
   aac: { extension: 'm4a', mimeType: 'audio/mp4', bytesPerSecond: 192000 / 8, write: writeM4a },
@@ -33,7 +35,21 @@ export async function exportBand(services, job) {
   await deliverAudio(services, bandSource(renderer, item.song, performanceOf(item)), job);
 }
 
-export function exportMidi({ files }, { title, items: [item], signal }) {
-  const chunks = [writeMidi(item.song, performanceOf(item))];
+async function encodeMidiInSlices(item, { signal, onProgress }) {
+  const options = performanceOf(item);
+  const totalSeconds = performanceSeconds(item.song, options);
+  const yieldToEventLoop = createBreather(signal);
+  const encoder = encodeMidi(item.song, options);
+  let step = encoder.next();
+  while (!step.done) {
+    onProgress(step.value / totalSeconds);
+    await yieldToEventLoop();
+    step = encoder.next();
+  }
+  return step.value;
+}
+
+export async function exportMidi({ files }, { title, items: [item], signal, onProgress }) {
+  const chunks = [await encodeMidiInSlices(item, { signal, onProgress })];
   return files.deliver({ name: title, extension: 'mid', mimeType: 'audio/midi', chunks, signal });
 }

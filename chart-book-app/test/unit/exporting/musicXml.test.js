@@ -76,6 +76,11 @@ test('each jump mark has its playback element in its own measure', () => {
   );
 });
 
+test('a one-bar repeat sign has the same chord symbols as the measure before it', () => {
+  const [original, repeated] = writeMeasures('C / / G7 | x');
+  assert.deepEqual(findElements(repeated, 'harmony'), findElements(original, 'harmony'));
+});
+
 test('a section label becomes a rehearsal mark', () => {
   assert.equal(getText(writeMeasures('C | *B F')[1], 'rehearsal'), 'B');
 });

@@ -1,3 +1,4 @@
+import { chordText } from '../../theory/chords.js';
 import { harmony } from './harmony.js';
 
 /** To a quarter note. */
@@ -16,9 +17,14 @@ function slash({ lower, isCompound }, duration, fifths, hasFermata) {
   );
 }
 
+const isChordChange = (chord, index, chords) =>
+  index === 0 || chordText(chord) !== chordText(chords[index - 1]);
+
 /** A repeat sign is written out, and a lone bass note gets the chord that it is under. */
 function symbolsOf(measure, sounding) {
-  if (measure.simile) return sounding.map((chord) => ({ beat: chord.beat, chord }));
+  if (measure.simile) {
+    return sounding.filter(isChordChange).map((chord) => ({ beat: chord.beat, chord }));
+  }
   const unwritten = sounding.length - measure.chords.length;
   return measure.chords.map(({ beat, root, bass, isRest, alternate, fermata }, index) => ({
     beat,
