@@ -4,20 +4,24 @@ import { playOrder } from '../chart/playOrder.js';
 import { LIMITS, RANGES, clamp } from '../limits.js';
 import { KEY_NAME } from './tokens.js';
 
+const DEFAULT_TITLE = 'Untitled';
+
 /** Cuts a name to the length that the app's own forms allow, and never through an emoji. */
 export const shortened = (name, length) =>
   name.length > length ? name.slice(0, length).replace(/[\ud800-\udbff]$/, '') : name;
 
-function hasChordsInOrder({ timeSig, measures }) {
-  let { upper } = meterOf(timeSig);
-  return measures.every((measure) => {
-    if (measure.timeSig) ({ upper } = meterOf(measure.timeSig));
-    let before = 0;
-    return measure.chords.every(({ beat }) => before < (before = beat) && beat >= 1 && beat < upper + 1);
-  });
+function hasChordsInOrder(song) {
+  let { upper } = meterOf(song.timeSig);
+  for (const { timeSig, chords } of song.measures) {
+    if (timeSig) ({ upper } = meterOf(timeSig));
+    let previousBeat = 0;
+    for (const { beat } of chords) {
+      if (beat <= previousBeat || beat < 1 || beat >= upper + 1) return false;
+      previousBeat = beat;
+    }
+  }
+  return true;
 }
-
-const isUncrowded = ({ chords }) => chords.length <= LIMITS.chordsInMeasure;
 
 // Without a count or a jump no song within the written limit can pass the played one.
 const isPlayable = (song) =>
@@ -31,7 +35,7 @@ const key = z.string().regex(KEY_NAME, 'badKey');
 const SHARED_SONG = z.object({
   song: z
     .object({
-      title: z.string().overwrite((title) => shortened(title, LIMITS.titleLength)),
+      title: z.string().overwrite((title) => shortened(title || DEFAULT_TITLE, LIMITS.titleLength)),
       composer: z.string(),
       styleId: z.string(),
       styleLabel: z.string(),
@@ -42,10 +46,6 @@ const SHARED_SONG = z.object({
       measures: z.custom((measures) => measures.length > 0, 'noBars'),
     })
     .refine(hasChordsInOrder, 'badBeats')
-    .refine(({ measures }) => measures.every(isUncrowded), {
-      error: 'tooManyChords',
-      params: { limit: LIMITS.chordsInMeasure },
-    })
     .refine(isPlayable, { error: 'tooLongToPlay', params: { limit: LIMITS.playedMeasures } }),
   chosenKey: key.optional(),
 });

@@ -5,9 +5,11 @@ import { readStretches } from './forumCells.js';
 import { addText, moveJumpsToClosingLines } from './forumTexts.js';
 import { settleSimiles } from './forumSimiles.js';
 
-const SIMILES = { x: 'bar', r: 'pairFirst' };
-
-const isFilled = (slot) => !slot.isEmptyCell;
+function getSimile(sign, endsPair) {
+  if (sign === 'x') return 'bar';
+  if (sign === 'r') return 'pairFirst';
+  return endsPair ? 'pairSecond' : null;
+}
 
 /** Beside chords, a repeat sign can only mean that the chord before it goes on. */
 function withSignAsSlash({ slots, signCell }) {
@@ -20,7 +22,7 @@ function withSignAsSlash({ slots, signCell }) {
 }
 
 function addMeasure(reading, stretch, simile) {
-  const { measures, next: measure } = reading;
+  const { measures } = reading;
   if (measures.length === LIMITS.writtenMeasures) {
     refuse('tooManyBars', { limit: LIMITS.writtenMeasures });
   }
@@ -28,37 +30,41 @@ function addMeasure(reading, stretch, simile) {
   if (slots.length > LIMITS.chordsInMeasure) {
     refuse('tooManyChords', { limit: LIMITS.chordsInMeasure, bar: measures.length + 1 });
   }
-  if (slots.length > 0) measure.chords = placeOnBeats(slots, stretch.width, reading.timeSig);
+  const chords = slots.length > 0 ? placeOnBeats(slots, stretch.width, reading.timeSig) : [];
+  const measure = reading.next ? Object.assign({ chords }, reading.next) : { chords };
   if (simile) measure.simile = simile;
   if (measures.length === 0) reading.openingTimeSig = reading.timeSig;
   else if (reading.timeSig !== reading.lastTimeSig) measure.timeSig = reading.timeSig;
   reading.lastTimeSig = reading.timeSig;
   measures.push(measure);
-  reading.next = { chords: [] };
+  reading.next = null;
 }
 
+/** The fields of the measure that comes next. Most measures have none, so it is made on demand. */
+const getNextMeasure = (reading) => (reading.next ??= {});
+
 /** Marks in empty cells between bars go to the next bar, and commands there to the one before. */
-function addMarks(reading, { texts, timeSig, ...marks }, isBar) {
-  const { next, measures } = reading;
-  Object.assign(next, marks);
+function addMarks(reading, { texts, timeSig, fields }, isBar) {
+  const next = getNextMeasure(reading);
+  Object.assign(next, fields);
   reading.timeSig = timeSig ?? reading.timeSig;
-  const commanded = isBar || next.repeatStart ? next : (measures.at(-1) ?? next);
+  const commanded = isBar || next.repeatStart ? next : (reading.measures.at(-1) ?? next);
   for (const text of texts) addText(text, commanded, next);
 }
 
-function addLine({ measures, next }, line) {
-  const last = measures.at(-1) ?? {};
-  if (line === '[') next.doubleStart = true;
-  else if (line === '{') next.repeatStart = true;
+function addLine(reading, line) {
+  const last = reading.measures.at(-1) ?? {};
+  if (line === '[') getNextMeasure(reading).doubleStart = true;
+  else if (line === '{') getNextMeasure(reading).repeatStart = true;
   else if (line === '}') last.repeatEnd = true;
   else if (line === ']') last.closingLine ??= 'double';
   else if (line === 'Z') last.closingLine = 'final';
 }
 
 function addStretch(reading, stretch) {
-  const hasChords = stretch.slots.some(isFilled);
+  const { hasChords } = stretch;
   const endsPair = reading.isInPair && stretch.width > 0;
-  const simile = !hasChords && (SIMILES[stretch.sign] ?? (endsPair && 'pairSecond'));
+  const simile = hasChords ? null : getSimile(stretch.sign, endsPair);
   if (stretch.width > 0) reading.isInPair = stretch.sign === 'r';
   if (stretch.marks) addMarks(reading, stretch.marks, hasChords || simile);
   if (hasChords || simile) addMeasure(reading, stretch, simile);
@@ -76,16 +82,16 @@ function keepTrailingText({ measures, next }) {
 export function readForumBars(chart) {
   const reading = {
     measures: [],
-    next: { chords: [] },
+    next: null,
     openingTimeSig: '4/4',
     lastTimeSig: '4/4',
     timeSig: '4/4',
     isInPair: false,
   };
   readStretches(chart, (stretch) => addStretch(reading, stretch));
-  keepTrailingText(reading);
+  if (reading.next) keepTrailingText(reading);
   const bars = { timeSig: reading.openingTimeSig, measures: reading.measures };
-  moveJumpsToClosingLines(bars.measures);
-  settleSimiles(bars);
+  if (chart.includes('<')) moveJumpsToClosingLines(bars.measures);
+  if (/[xr]/.test(chart)) settleSimiles(bars);
   return bars;
 }

@@ -1,5 +1,5 @@
 import { meterOf } from '../chart/meter.js';
-import { beatsOfCells, stepsInBar } from './forumBeats.js';
+import { convertCellsToBeats, stepsInBar } from './forumBeats.js';
 
 export const DEFAULT_BAR_WIDTH = 4;
 
@@ -19,11 +19,11 @@ function assignCellIndexes(slots, width, timeSig) {
 
 function createCellLayout(slots, width, timeSig) {
   const cellIndexes = assignCellIndexes(slots, width, timeSig);
-  const timedCellIndexes = cellIndexes.filter((_, index) => isTimedSlot(slots[index], index));
-  const decodedBeats = beatsOfCells(timedCellIndexes, width, timeSig);
-  const isExact = slots
-    .filter(isTimedSlot)
-    .every(({ beat }, index) => beat === decodedBeats[index]);
+  const timedSlots = slots
+    .map((slot, index) => ({ ...slot, beat: cellIndexes[index], expectedBeat: slot.beat }))
+    .filter(isTimedSlot);
+  convertCellsToBeats(timedSlots, width, timeSig);
+  const isExact = timedSlots.every(({ beat, expectedBeat }) => beat === expectedBeat);
   return { width, cellIndexes, isExact };
 }
 

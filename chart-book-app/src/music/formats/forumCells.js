@@ -8,31 +8,57 @@ import { TIME_SIG_OF_TOKEN } from './tokens.js';
  * @property {object[]} slots ChordSlots whose `beat` is still the number of their cell, from 0.
  * @property {string} sign `x`, `r` or `''`.
  * @property {number} signCell
- * @property {object|null} marks Fields of a Measure, and its unread `texts`.
+ * @property {object|null} marks The `fields` of a Measure, its unread `texts` and any `timeSig`.
  * @property {string} line The bar line that ends it.
+ * @property {boolean} hasChords False if `slots` has only marks over empty cells.
  */
 
-const newStretch = () => ({ width: 0, slots: [], sign: '', signCell: 0, marks: null, line: '' });
+// Never mutated: `appendSlot` replaces an empty array.
+const NO_SLOTS = [];
+
+const newStretch = () => ({
+  width: 0,
+  slots: NO_SLOTS,
+  sign: '',
+  signCell: 0,
+  marks: null,
+  line: '',
+  hasChords: false,
+});
 
 const refuseAt = ({ chart }, at) => refuse('damaged', { found: chart.slice(at, at + 8).trim() });
 
 /** Marks wait for the cell that comes next, which may lie past a bar line. */
-const waitingMarks = (page) => (page.marks ??= { texts: [] });
+const waitingMarks = (page) => (page.marks ??= { fields: {}, texts: [], timeSig: null });
 
-const joinMarks = (earlier, later) =>
-  earlier && later
-    ? Object.assign(earlier, later, { texts: earlier.texts.concat(later.texts) })
-    : (earlier ?? later);
+function joinMarks(earlier, later) {
+  if (!earlier || !later) return earlier ?? later;
+  Object.assign(earlier.fields, later.fields);
+  for (const text of later.texts) earlier.texts.push(text);
+  earlier.timeSig = later.timeSig ?? earlier.timeSig;
+  return earlier;
+}
 
 function takeMarks(page) {
   page.stretch.marks = joinMarks(page.stretch.marks, page.marks);
   page.marks = null;
 }
 
+function appendSlot(stretch, slot) {
+  // Nearly all bars have one or two chords, and `push` would allocate capacity for 17.
+  const { slots } = stretch;
+  if (slots.length === 0) stretch.slots = [slot];
+  else if (slots.length === 1) stretch.slots = [slots[0], slot];
+  else slots.push(slot);
+}
+
 function addCell(page, slot) {
   const { stretch } = page;
   if (page.marks) takeMarks(page);
-  if (slot) stretch.slots.push(slot);
+  if (slot) {
+    appendSlot(stretch, slot);
+    stretch.hasChords = true;
+  }
   stretch.width++;
   if (page.hasFermata) {
     (stretch.slots.at(-1) ?? slotOfLastCell(stretch)).fermata = true;
@@ -40,19 +66,18 @@ function addCell(page, slot) {
   }
 }
 
-function slotOfLastCell({ slots, width }) {
-  const beat = Math.max(0, width - 1);
-  if (slots.at(-1)?.beat !== beat) slots.push({ beat, isEmptyCell: true });
-  return slots.at(-1);
+function slotOfLastCell(stretch) {
+  const beat = Math.max(0, stretch.width - 1);
+  if (stretch.slots.at(-1)?.beat !== beat) appendSlot(stretch, { beat, isEmptyCell: true });
+  return stretch.slots.at(-1);
 }
 
 function readChordCell(page, at) {
-  const slot = { beat: page.stretch.width };
-  const end = readForumChord(page.chart, at, slot);
-  if (end < 0) refuseAt(page, at);
+  const { slot, endIndex } =
+    readForumChord(page.chart, at, page.stretch.width) ?? refuseAt(page, at);
   if (slot.root) page.lastChord = slot;
   addCell(page, slot);
-  return end;
+  return endIndex;
 }
 
 function readAlternates(page, start) {
@@ -63,9 +88,9 @@ function readAlternates(page, start) {
       at++;
       continue;
     }
-    const chord = {};
-    at = readForumChord(chart, at, chord);
-    if (at < 0) refuseAt(page, start);
+    const { slot, endIndex } = readForumChord(chart, at, 0) ?? refuseAt(page, start);
+    const { beat, ...chord } = slot;
+    at = endIndex;
     if (chord.root) page.lastChord = chord;
     if (page.lastChord && (chord.root || chord.bass)) {
       const { root, quality } = page.lastChord;
@@ -85,14 +110,14 @@ function readText(page, at) {
 function readSection(page, at) {
   const letter = page.chart.charAt(at + 1);
   if (!/[A-Za-z]/.test(letter)) refuseAt(page, at);
-  waitingMarks(page).sectionLabel = letter === 'V' ? 'v' : letter;
+  waitingMarks(page).fields.sectionLabel = letter === 'V' ? 'v' : letter;
   return at + 2;
 }
 
 function readEnding(page, at) {
   const digit = page.chart.charAt(at + 1);
   if (!/\d/.test(digit)) refuseAt(page, at);
-  waitingMarks(page).ending = Number(digit);
+  waitingMarks(page).fields.ending = Number(digit);
   return at + 2;
 }
 
@@ -103,7 +128,7 @@ function readMeter(page, at) {
 }
 
 function endStretch(page, line) {
-  if (page.stretch.width > 0 && ']}Z'.includes(line)) takeMarks(page);
+  if (page.marks && page.stretch.width > 0 && ']}Z'.includes(line)) takeMarks(page);
   page.stretch.line = line;
   page.onStretch(page.stretch);
   page.stretch = newStretch();
@@ -126,9 +151,9 @@ function readToken(page, at) {
     case 'p': addCell(page, { beat, isSlash: true }); break;
     case 'n': addCell(page, { beat, isRest: true }); break;
     case 'f': page.hasFermata = true; break;
-    case 'S': waitingMarks(page).segno = true; break;
-    case 'Q': waitingMarks(page).coda = true; break;
-    case 'U': waitingMarks(page).end = true; break;
+    case 'S': waitingMarks(page).fields.segno = true; break;
+    case 'Q': waitingMarks(page).fields.coda = true; break;
+    case 'U': waitingMarks(page).fields.end = true; break;
     case '*': return readSection(page, at);
     case 'N': return readEnding(page, at);
     case 'T': return readMeter(page, at);
@@ -141,8 +166,15 @@ function readToken(page, at) {
 
 /** Hands each Stretch of a plain forum chart to `onStretch`. A stray character refuses the song. */
 export function readStretches(chart, onStretch) {
-  const page = { chart, onStretch, stretch: newStretch(), marks: null, hasFermata: false, lastChord: null };
-  for (let at = 0; at < chart.length; ) at = readToken(page, at);
+  const page = {
+    chart,
+    onStretch,
+    stretch: newStretch(),
+    marks: null,
+    hasFermata: false,
+    lastChord: null,
+  };
+  for (let at = 0; at < chart.length;) at = readToken(page, at);
   takeMarks(page);
   onStretch(page.stretch);
 }

@@ -1,38 +1,81 @@
 import { QUALITIES, readQuality } from '../theory/qualities.js';
 
-const LONGEST_FIRST = QUALITIES.filter(Boolean)
-  .sort((a, b) => b.length - a.length)
-  .map((quality) => quality.replace(/[+^]/g, '\\$&').replace(/^h/, '[hø]'));
+/** `W` is an invisible root: the previous chord continues, possibly over a new bass note. */
+const INVISIBLE_ROOT = 'W';
 
-// A quality is listed, typed between asterisks, or, from other programs, spelled out as in `Cm7`.
+/** A trie indexed by character code. A node that completes one of the tokens has its `value`. */
+function buildTrie(valuesByToken) {
+  const root = { value: '', children: [] };
+  for (const [token, value] of valuesByToken) {
+    let node = root;
+    for (const character of token) {
+      node = node.children[character.charCodeAt(0)] ??= { value: '', children: [] };
+    }
+    node.value = value;
+  }
+  return root;
+}
+
+/** The value of the longest token at `startIndex`, or `''`. Unlike a regex, it allocates nothing. */
+function matchLongestToken(trie, text, startIndex) {
+  let value = '';
+  let node = trie;
+  for (let index = startIndex; index < text.length; index++) {
+    node = node.children[text.charCodeAt(index)];
+    if (!node) break;
+    value = node.value || value;
+  }
+  return value;
+}
+
+const ROOT_TRIE = buildTrie(
+  [...`ABCDEFG${INVISIBLE_ROOT}`]
+    .flatMap((letter) => [letter, `${letter}b`, `${letter}#`])
+    .map((root) => [root, root])
+);
+const QUALITY_TRIE = buildTrie(
+  QUALITIES.flatMap((quality) => [
+    [quality, quality],
+    [quality.replace(/^h/, 'ø'), quality],
+  ])
+);
+
+// What may follow a root and a listed quality: free text between asterisks directly after the root,
+// or the rest of a quality that another program spelled out as in `Cm7`; and then a bass note.
 const SPELLED = String.raw`[\d#+^abdmM-]`;
-const CHORD = new RegExp(
-  String.raw`([A-GW][b#]?)(?:\*([^*|[\]{}]*)\*|(${LONGEST_FIRST.join('|')})?` +
-    String.raw`(${SPELLED}(?:sus|alt|aj|in|im|${SPELLED})*)?)(?:/([A-G][b#]?))?`,
+const CHORD_SUFFIX = new RegExp(
+  String.raw`(?:(?<=[A-GW][b#]?)\*([^*|[\]{}]*)\*|(${SPELLED}(?:sus|alt|aj|in|im|${SPELLED})*))?` +
+    String.raw`(?:/([A-G][b#]?))?`,
   'y'
 );
 const ADDED_DEGREES = /^([b#]?([245679]|11|13))+$/;
 
-function qualityOf([, , typed, listed = '', more]) {
-  if (typed !== undefined) return typed.trim();
-  const quality = listed[0] === 'ø' ? `h${listed.slice(1)}` : listed;
-  if (!more) return quality;
-  return readQuality(quality + more) ?? (ADDED_DEGREES.test(more) ? quality + more : null);
+function resolveQuality(listedQuality, [, freeText, spelledText]) {
+  if (freeText !== undefined) return freeText.trim();
+  if (!spelledText) return listedQuality;
+  const quality = listedQuality + spelledText;
+  return readQuality(quality) ?? (ADDED_DEGREES.test(spelledText) ? quality : null);
 }
 
 /**
- * Reads the chord that starts at `at` into `slot`. `W` is an unseen root, which leaves only a bass.
- * @returns {number} Where the chord ends, or -1 if there is none.
+ * Parses the chord at `startIndex` of a plain forum chart.
+ * @returns {{slot: object, endIndex: number} | null} `slot` is a ChordSlot on `beat`.
  */
-export function readForumChord(chart, at, slot) {
-  CHORD.lastIndex = at;
-  const match = CHORD.exec(chart);
-  const quality = match && qualityOf(match);
-  if (quality === null) return -1;
-  if (chart[at] !== 'W') {
-    slot.root = match[1];
-    slot.quality = quality;
+export function readForumChord(chart, startIndex, beat) {
+  const root = matchLongestToken(ROOT_TRIE, chart, startIndex);
+  if (!root) return null;
+  let quality = matchLongestToken(QUALITY_TRIE, chart, startIndex + root.length);
+  let endIndex = startIndex + root.length + quality.length;
+  let bass;
+  if (chart[endIndex] !== ' ' && chart[endIndex] !== ',') {
+    CHORD_SUFFIX.lastIndex = endIndex;
+    const suffixMatch = CHORD_SUFFIX.exec(chart);
+    quality = resolveQuality(quality, suffixMatch);
+    if (quality === null) return null;
+    bass = suffixMatch[3];
+    endIndex = CHORD_SUFFIX.lastIndex;
   }
-  if (match[5]) slot.bass = match[5];
-  return CHORD.lastIndex;
+  const slot = root[0] === INVISIBLE_ROOT ? { beat } : { beat, root, quality };
+  if (bass) slot.bass = bass;
+  return { slot, endIndex };
 }

@@ -21,7 +21,17 @@ const foundSong = (fields) => ({ read: () => readForumSong(fields) });
 function packedSong(fields) {
   const [title, composer, , label, key, playbackKey, chart, playbackStyle, tempo, repeats] = fields;
   if (playbackStyle === undefined) return foundSong({ title });
-  return foundSong({ title, composer, label, key, playbackKey, chart, playbackStyle, tempo, repeats });
+  return foundSong({
+    title,
+    composer,
+    label,
+    key,
+    playbackKey,
+    chart,
+    playbackStyle,
+    tempo,
+    repeats,
+  });
 }
 
 /** The fields between packed charts hold blank or broken songs, and at the end the link's name. */
@@ -45,7 +55,8 @@ export function* findInPackedLink(body) {
   for (let index = 0; index < fields.length; index++) {
     if (fields[index].length < PACKED_MARKER.length || !isPacked(fields[index])) continue;
     const start = index - FIELDS_BEFORE_CHART;
-    if (start > taken + GAP_BETWEEN_SONGS) yield* findInLeftovers(fields.slice(taken, start), false);
+    if (start > taken + GAP_BETWEEN_SONGS)
+      yield* findInLeftovers(fields.slice(taken, start), false);
     taken = start + FIELDS_IN_SONG;
     yield packedSong(start < 0 ? [fields[0]] : fields.slice(start, taken));
   }

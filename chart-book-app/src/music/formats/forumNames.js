@@ -8,7 +8,10 @@ export const shownTitle = (stored) => stored.replace(/^(.+), (The|An?)$/i, '$2 $
 export const storedTitle = (shown) => shown.replace(/^(The) (.+)$/, '$2, $1');
 
 /** Its own inverse. A band called `The ...` is not a surname and a first name. */
-const swapNames = (name) => name.replace(/^(?!The )(\S+) (\S+)$/, '$2 $1');
+function swapNames(name) {
+  const match = /^(?!The )(\S+) (\S+)$/.exec(name);
+  return match ? `${match[2]} ${match[1]}` : name;
+}
 
 // The format's default. An empty field would produce `===`, which other readers split songs on.
 const UNKNOWN_COMPOSER = 'Composer Unknown';

@@ -17,12 +17,13 @@ const SOURCES = Array.from({ length: BLOCK }, (_, place) => {
 });
 
 /** Its own inverse. */
-export function scramble(text) {
+function scramble(text) {
   const codes = [...SOURCES];
   let scrambled = '';
   let start = 0;
   for (; text.length - start >= SHORTEST_SCRAMBLED_REST; start += BLOCK) {
-    for (let place = 0; place < BLOCK; place++) codes[place] = text.charCodeAt(start + SOURCES[place]);
+    for (let place = 0; place < BLOCK; place++)
+      codes[place] = text.charCodeAt(start + SOURCES[place]);
     scrambled += String.fromCharCode.apply(null, codes);
   }
   return scrambled + text.slice(start);
@@ -33,10 +34,11 @@ export const packChart = (chart) =>
   scramble(SUBSTITUTIONS.reduce((text, [packed, plain]) => text.replaceAll(plain, packed), chart));
 
 /** A field with no marker was never packed. */
-export const unpackChart = (field) =>
-  field.startsWith(PACKED_MARKER)
-    ? SUBSTITUTIONS.reduce(
-        (text, [packed, plain]) => text.replaceAll(packed, plain),
-        scramble(field.slice(PACKED_MARKER.length))
-      )
-    : field;
+export function unpackChart(field) {
+  if (!field.startsWith(PACKED_MARKER)) return field;
+  // `join` returns a flat string, where `replaceAll` allocates two string nodes for each match.
+  return SUBSTITUTIONS.reduce(
+    (text, [packed, plain]) => text.split(packed).join(plain),
+    scramble(field.slice(PACKED_MARKER.length))
+  );
+}

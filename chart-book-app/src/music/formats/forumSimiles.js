@@ -1,4 +1,6 @@
 import { soundingChords } from '../chart/soundingChords.js';
+import { LIMITS } from '../limits.js';
+import { refuse } from './failures.js';
 
 /** A repeat sign cannot carry an alternate or a fermata, nor be drawn without its other half. */
 function cannotStaySign({ simile, chords }, index, measures) {
@@ -19,6 +21,9 @@ export function settleSimiles(bars) {
     const byBeat = new Map();
     for (const slot of [...sounding[measures.indexOf(measure)], ...measure.chords]) {
       byBeat.set(slot.beat, { ...byBeat.get(slot.beat), ...slot });
+    }
+    if (byBeat.size > LIMITS.chordsInMeasure) {
+      refuse('tooManyChords', { limit: LIMITS.chordsInMeasure });
     }
     measure.chords = [...byBeat.values()].sort((a, b) => a.beat - b.beat);
     delete measure.simile;

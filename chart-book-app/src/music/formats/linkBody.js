@@ -3,7 +3,7 @@ import { decodeXML } from 'entities/decode';
 /** Stands where the lines of a wrapped link were joined. It is no character, so no text has it. */
 export const JOIN = '\uffff';
 
-export const withoutJoins = (text) => text.replaceAll(JOIN, '');
+export const withoutJoins = (text) => (text.includes(JOIN) ? text.replaceAll(JOIN, '') : text);
 
 const upTo = (text, end) => (end < 0 ? text : text.slice(0, end));
 
@@ -22,6 +22,7 @@ const unescapeLink = (text) =>
   decodeOr(text, () => text.replace(ONE_CHARACTER_ESCAPED, (one) => decodeOr(one, () => one)));
 
 const LINK_PIECE = /%[\da-f]{2}|=\d+=/i;
+const SALUTATION = /^[A-Z][a-z]+[,!]$/;
 const UNFINISHED = /%[\da-f]?$|\d(=|%3D)$/i;
 
 /**
@@ -33,7 +34,8 @@ function joinEscapedPieces(text, startColumn) {
   let margin = Infinity;
   let isFull = false;
   for (const [, gap, piece] of text.replace(/<w?br ?\/?>/gi, '\n').matchAll(/(^|\s[\s>]*)(\S*)/g)) {
-    const isWrapped = isFull && piece.length <= margin && !/\n[^]*\n/.test(gap);
+    const isWrapped =
+      isFull && piece.length <= margin && !/\n[^]*\n/.test(gap) && !SALUTATION.test(piece);
     const looksLikeLink = LINK_PIECE.test(piece) && !piece.includes('://');
     const isAwaited = pieces.length === 0 || UNFINISHED.test(pieces.at(-1).slice(-4));
     if (!isAwaited && !isWrapped && !looksLikeLink) break;
@@ -50,20 +52,53 @@ function withoutWhatFollows(link) {
   return bare.slice(0, -8) + bare.slice(-8).replace(/[,;]$|(?<=%[\da-f]{2}|[=Z])[.!?]+$/i, '');
 }
 
-/** A link with bare spaces runs to a blank line, less any greeting under a link of one line. */
-function joinPlainLines(text, quoteMarks) {
+const MIN_WRAP_WIDTH = 60;
+const MAX_WRAP_WIDTH = 100;
+
+/**
+ * True if a mail program broke `lines` between words, which deletes the space at each break. Then
+ * their lengths vary, and the first word of each line would not have fitted on the line before.
+ */
+function isWordWrapped(lines, startColumn) {
+  const brokenLines = lines.slice(0, -1);
+  const widths = brokenLines.map((line, index) => line.length + (index === 0 ? startColumn : 0));
+  const maxWidth = widths.reduce((max, width) => Math.max(max, width), 0);
+  return (
+    maxWidth >= MIN_WRAP_WIDTH &&
+    maxWidth <= MAX_WRAP_WIDTH &&
+    widths.some((width) => width < maxWidth) &&
+    !brokenLines.every((line) => line.endsWith(' ')) &&
+    widths.every((width, index) => width + lines[index + 1].search(/ |$/) >= maxWidth)
+  );
+}
+
+const isChartLine = (line) => /[=|\]}]|Z *$/.test(line);
+
+/** A link with bare spaces runs to a blank line, less any greeting directly under it. */
+function joinPlainLines(text, quoteMarks, startColumn) {
   const [first, ...others] = upTo(text, text.search(/\n[ \t>]*\r?\n/)).split(/\r\n?|\n/);
-  const isWrapped = /[^=]==?$/.test(first.slice(-3)) || others.some((line) => /[=|\]}]|Z *$/.test(line));
-  const unquoted = (line) => (line.startsWith(quoteMarks) ? line.slice(quoteMarks.length) : line);
-  return isWrapped ? [first, ...others.map(unquoted)].join(JOIN) : first;
+  if (!/[^=]==?$/.test(first.slice(-3)) && !others.some(isChartLine)) return first;
+  const removeQuoteMarks = (line) =>
+    line.startsWith(quoteMarks) ? line.slice(quoteMarks.length) : line;
+  const lines = [first, ...others.map(removeQuoteMarks)];
+  const lastChartIndex = lines.findLastIndex(isChartLine);
+  const greetingIndex = lines.findIndex(
+    (line, index) => index > lastChartIndex && SALUTATION.test(line.split(' ', 1)[0])
+  );
+  const linkLines = upTo(lines, greetingIndex);
+  return linkLines.join(isWordWrapped(linkLines, startColumn) ? ' ' : JOIN);
 }
 
 function unwrap(lead, text) {
   const [quoteMarks = ''] = /^(?: ?>)+ ?/.exec(lead) ?? [];
-  const firstWords = text.slice(0, 2000).replace(/[\r\n][\s>]*/g, '').split(' ', 3);
+  const firstWords = text
+    .slice(0, 2000)
+    .replace(/[\r\n][\s>]*/g, '')
+    .split(' ', 3);
+  const startColumn = lead.slice(quoteMarks.length).trimStart().length;
   return firstWords.join('').includes('%20')
-    ? withoutWhatFollows(joinEscapedPieces(text, lead.slice(quoteMarks.length).trimStart().length))
-    : joinPlainLines(text, quoteMarks);
+    ? withoutWhatFollows(joinEscapedPieces(text, startColumn))
+    : joinPlainLines(text, quoteMarks, startColumn);
 }
 
 const CLOSING_TAG = /\[\/(?:url|code|quote|html)\]|<\/(?:a|p|div|span|li|td|pre|code|body)>/i;
@@ -72,6 +107,14 @@ const CLOSERS = { '(': ')', '<': '>', '[': ']', '=': ']', "'": "'", '“': '”'
 function withoutCloser(link, opener) {
   const end = opener in CLOSERS ? link.lastIndexOf(CLOSERS[opener]) : -1;
   return /[=%|]/.test(link.slice(end + 1)) ? link : upTo(link, end);
+}
+
+/** A link inside a sentence does not own the full stop, nor a parenthesis opened before it. */
+function removeSentencePunctuation(link, lead) {
+  if (!/[\w:] [a-z]+:\/\/$/i.test(lead.slice(-24))) return link;
+  const withoutFullStop = link.endsWith('.') ? link.slice(0, -1) : link;
+  const isInParentheses = lead.lastIndexOf('(') > lead.lastIndexOf(')');
+  return isInParentheses ? withoutCloser(withoutFullStop, '(') : withoutFullStop;
 }
 
 /**
@@ -85,5 +128,6 @@ export function linkBody(lead, rest) {
     const end = opener === '"' ? rest.indexOf('"') : rest.search(/'(>|\s\w+=['"])/);
     return unescapeLink(unwrap(lead, decodeXML(upTo(rest, end))));
   }
-  return unescapeLink(withoutCloser(unwrap(lead, upTo(rest, rest.search(CLOSING_TAG))), opener));
+  const link = withoutCloser(unwrap(lead, upTo(rest, rest.search(CLOSING_TAG))), opener);
+  return unescapeLink(removeSentencePunctuation(link, lead));
 }

@@ -27,7 +27,8 @@ function* readFound(found, keep) {
       yield index / found.length;
     } else {
       const name = shortened(playlist.trim(), LIMITS.playlistNameLength);
-      if (name && songs.length > start) playlists.push({ name, start, count: songs.length - start });
+      if (name && songs.length > start)
+        playlists.push({ name, start, count: songs.length - start });
       start = songs.length;
     }
   }

@@ -71,10 +71,16 @@ function readMeter(reading, [word]) {
   reading.marks.timeSig = meterOf(timeSig) ? timeSig : refuseWord(reading, word);
 }
 
+function readChordWord(reading, [word]) {
+  addPlace(reading, readSlotWord(word) ?? refuseWord(reading, word));
+}
+
 // The first rule that matches is taken, so the words come before the chords that they start like.
 const RULES = [
   [/[\s,]+/, () => {}],
-  [/\{|\|+:/, opening({ repeatStart: true })],
+  // Most words are plain chords, which no other rule can match, so they are tried early.
+  [/[A-G][\d#b^ho+-]*(?=\s)/, readChordWord],
+  [/\{|\|\|?:/, opening({ repeatStart: true })],
   [/(?:\}|:\|+(?![|:])|:(?=\|))(?: *(?:(\d+)x|x(\d+)))?/, readRepeatEnd],
   [/\|\|/, closing({ closingLine: 'double' })],
   [/\|([ \t]+(?=\|(?!\|?:)))?/, readPlainLine],
@@ -103,10 +109,7 @@ const RULES = [
   [/end\b/i, mark({ end: true })],
   [JUMP_WORDS, ({ marks }, match) => (marks.jump = jumpOf(match))],
   [/\./, (reading) => addPlace(reading, null)],
-  [
-    CHORD_WORD,
-    (reading, [word]) => addPlace(reading, readSlotWord(word) ?? refuseWord(reading, word)),
-  ],
+  [CHORD_WORD, readChordWord],
   [/\S+/, (reading, [word]) => refuseWord(reading, word)],
 ].map(([pattern, act]) => ({ pattern: new RegExp(pattern.source, `${pattern.flags}y`), act }));
 

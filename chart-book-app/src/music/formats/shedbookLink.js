@@ -5,7 +5,7 @@ import { findInRecords } from './recordList.js';
 const PATH_PREFIX = 'charts/';
 // A truncated record is often still valid, so the suffix is what proves that a link is complete.
 const PATH_SUFFIX = '/end';
-const PATH_SUFFIX_PATTERN = /\/end\W{0,8}$/;
+const PATH_SUFFIX_PATTERN = /(?<=[|\]}Z])\/end[^\n]*$/;
 // Markdown reads these characters as emphasis or as the end of a link.
 const MARKDOWN_PUNCTUATION = /[!'()*_~]/g;
 
