@@ -1,4 +1,4 @@
-import { nearestStyle } from '../band/styles.js';
+import { findNearestStyle } from '../band/styleMatching.js';
 import { attempt, refuse } from './failures.js';
 import { readForumBars } from './forumBars.js';
 import { keyOfNumber, readComposerField, shownTitle } from './forumNames.js';
@@ -26,7 +26,7 @@ export function readForumSong(fields) {
   return attempt(() => {
     const { timeSig, measures } = readChartField(fields.chart ?? refuse('cutOff'));
     const styleLabel = tidy(fields.label);
-    const style = nearestStyle({
+    const style = findNearestStyle({
       playbackStyle: tidy(fields.playbackStyle),
       label: styleLabel,
       timeSig,

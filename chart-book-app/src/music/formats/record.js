@@ -1,4 +1,5 @@
-import { nearestStyle, styleById } from '../band/styles.js';
+import { findNearestStyle } from '../band/styleMatching.js';
+import { styleById } from '../band/styles.js';
 import { meterOf } from '../chart/meter.js';
 import { attempt, refuse } from './failures.js';
 import { readRecordBars } from './recordBarReader.js';
@@ -67,7 +68,7 @@ function headerFrom(fields) {
   const styleLabel = fields.styleLabel ?? (isId ? '' : style);
   const styleId = isId
     ? style
-    : nearestStyle({ playbackStyle: '', label: style || styleLabel, timeSig }).id;
+    : findNearestStyle({ playbackStyle: '', label: style || styleLabel, timeSig }).id;
   return {
     title,
     composer,
