@@ -81,7 +81,11 @@ export function createImportStore({ storage, newId }, stores) {
           : await findDuplicates(candidates, getEntries());
       const operations = planSongOperations(candidates, duplicates, resolutions);
       const storedPlaylists = stores.playlists.getState().list;
-      const playlists = planPlaylists(batchPlaylists, operations, { storedPlaylists, newId });
+      const playlists = planPlaylists(batchPlaylists, operations, {
+        storedPlaylists,
+        entries: getEntries(),
+        newId,
+      });
       const isSaved = await save({
         songs: operations.flatMap(createSongChanges),
         playlists: playlists

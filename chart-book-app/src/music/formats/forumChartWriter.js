@@ -1,6 +1,7 @@
 import { timeSigsOf } from '../chart/meter.js';
 import { writeForumBar } from './forumBarWriter.js';
 import { DEFAULT_BAR_WIDTH } from './forumCellLayout.js';
+import { settleSimiles } from './forumSimiles.js';
 
 const CELLS_PER_ROW = 16;
 const CELLS_PER_PAGE = 192;
@@ -51,9 +52,15 @@ function writePage(song, { minWidth, alignsRows }) {
 
 /** @returns {{chart: string, losses: Set<string>}} The song's measures as a plain forum chart. */
 export function writeForumChart(song) {
+  // Editing can leave half of a two-bar repeat sign, which the format has no token for.
+  const bars = {
+    timeSig: song.timeSig,
+    measures: song.measures.map((measure) => ({ ...measure })),
+  };
+  settleSimiles(bars);
   let page;
   for (const layout of PAGE_LAYOUTS) {
-    page = writePage(song, layout);
+    page = writePage(bars, layout);
     if (page.cellCount <= CELLS_PER_PAGE) return page;
   }
   page.losses.add('length');

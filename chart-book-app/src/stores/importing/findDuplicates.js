@@ -14,7 +14,9 @@ const normalizeName = (name = '') =>
 function getComparisonKeys(record) {
   const { title, composer, key, timeSig, rowsStart } = readFields(record);
   const nameKey = `${normalizeName(title)}\n${normalizeName(composer)}`;
-  return { nameKey, chartKey: `${nameKey}\n${key} ${timeSig}${record.slice(rowsStart)}` };
+  // An irealb:// link always ends in a final bar line, which does not make the chart different.
+  const rows = record.slice(rowsStart, /[|Z]/.test(record.at(-1)) ? -1 : undefined);
+  return { nameKey, chartKey: `${nameKey}\n${key} ${timeSig}${rows}` };
 }
 
 /**

@@ -1,52 +1,78 @@
+import { soundingKeyOf } from '../../music/chart/songSettings.js';
 import { shortened } from '../../music/formats/checkSong.js';
 import { LIMITS } from '../../music/limits.js';
+import { getSongRow } from '../../utils/songRows.js';
 
-const hasSameSongs = (playlist, songIds) =>
-  playlist.songIds.length === songIds.length &&
-  playlist.songIds.every((id, index) => id === songIds[index]);
+/** Undefined if `entry` is not a stored song. */
+function getSoundingKey(entry, pinnedKey) {
+  const row = getSongRow(entry);
+  return row ? soundingKeyOf(row, entry.settings, pinnedKey) : undefined;
+}
+
+/** A skipped song keeps its own settings, so the sender's key is pinned if it differs. */
+function getPinnedKeys(operations, entries) {
+  const pinnedKeys = {};
+  for (const { songId, candidate } of operations.filter(({ type }) => type === 'skip')) {
+    const entry = entries.get(songId);
+    const senderKey = candidate.chosenKey ?? candidate.row.key;
+    // A key chosen for a different chart is meaningless here: authors often leave the key at C.
+    const hasSameWrittenKey = getSongRow(entry)?.key === candidate.row.key;
+    if (hasSameWrittenKey && getSoundingKey(entry) !== getSoundingKey(entry, senderKey)) {
+      pinnedKeys[songId] = senderKey;
+    }
+  }
+  return pinnedKeys;
+}
+
+function hasSameSongsAndKeys(first, second, entries) {
+  const getKey = (playlist, id) => getSoundingKey(entries.get(id), playlist.pinnedKeys[id]);
+  return (
+    first.songIds.length === second.songIds.length &&
+    first.songIds.every(
+      (id, index) => id === second.songIds[index] && getKey(first, id) === getKey(second, id)
+    )
+  );
+}
 
 function appendCopyNumber(name, copyNumber) {
   const suffix = ` (${copyNumber})`;
   return shortened(name, LIMITS.playlistNameLength - suffix.length) + suffix;
 }
 
-/** The first of `name`, `name (2)`, ... that is unused or already names a playlist of `songIds`. */
-function findAvailableName(name, songIds, playlistsByName) {
-  let availableName = name;
-  for (let copyNumber = 2; playlistsByName.has(availableName); copyNumber++) {
-    if (hasSameSongs(playlistsByName.get(availableName), songIds)) break;
-    availableName = appendCopyNumber(name, copyNumber);
+/** The first of `name`, `name (2)`, `name (3)` and so on that passes `isAvailable`. */
+function findAvailableName(name, isAvailable) {
+  let numberedName = name;
+  for (let copyNumber = 2; !isAvailable(numberedName); copyNumber++) {
+    numberedName = appendCopyNumber(name, copyNumber);
   }
-  return availableName;
+  return numberedName;
 }
 
-/** A skipped song keeps its own settings, so the sender's key is pinned in the playlist instead. */
-const getPinnedKeys = (operations) =>
-  Object.fromEntries(
-    operations
-      .filter(({ type, candidate }) => type === 'skip' && candidate.chosenKey)
-      .map(({ songId, candidate }) => [songId, candidate.chosenKey])
-  );
-
 /**
- * The playlists of a Batch, reduced to the selected songs. A stored playlist is never modified.
+ * The playlists of a Batch, reduced to the selected songs. A stored playlist with the same name,
+ * songs and keys is reused, and no stored playlist is modified.
  * @param {import('./planSongs.js').SongOperation[]} operations
  * @returns {{id: string, name: string, songIds: string[], pinnedKeys: object, isNew?: true}[]}
  */
-export function planPlaylists(batchPlaylists, operations, { storedPlaylists, newId }) {
+export function planPlaylists(batchPlaylists, operations, { storedPlaylists, entries, newId }) {
   const operationsById = new Map(
     operations.map((operation) => [operation.candidate.id, operation])
   );
   const playlistsByName = new Map(storedPlaylists.map((playlist) => [playlist.name, playlist]));
   const plannedPlaylists = new Set();
-  for (const { name: sourceName, candidateIds } of batchPlaylists) {
-    const members = candidateIds.map((id) => operationsById.get(id)).filter(Boolean);
+  for (const batchPlaylist of batchPlaylists) {
+    const members = batchPlaylist.candidateIds.map((id) => operationsById.get(id)).filter(Boolean);
     if (members.length === 0) continue;
-    const songIds = [...new Set(members.map(({ songId }) => songId))];
-    const name = findAvailableName(sourceName, songIds, playlistsByName);
+    const contents = {
+      songIds: [...new Set(members.map(({ songId }) => songId))],
+      pinnedKeys: getPinnedKeys(members, entries),
+    };
+    const isAvailable = (name) =>
+      !playlistsByName.has(name) ||
+      hasSameSongsAndKeys(playlistsByName.get(name), contents, entries);
+    const name = findAvailableName(batchPlaylist.name, isAvailable);
     if (!playlistsByName.has(name)) {
-      const pinnedKeys = getPinnedKeys(members);
-      playlistsByName.set(name, { id: newId(), name, songIds, pinnedKeys, isNew: true });
+      playlistsByName.set(name, { id: newId(), name, ...contents, isNew: true });
     }
     plannedPlaylists.add(playlistsByName.get(name));
   }
