@@ -10,6 +10,8 @@ export const hasSameRoot = (chord, other) => Boolean(chord.root) && rootMove(cho
 
 export const isCadence = (chord, target) => CADENCE_INTERVALS.includes(rootMove(chord, target));
 
+const isStable = (chord) => ['major', 'minor', 'power'].includes(familyOf(chord));
+
 const isFifthAbove = (chord, target) => rootMove(chord, target) === DOMINANT_TO_TONIC;
 
 /** Returns the chart's last spelling of the tonic chord, preferably in the mode of `key`. */
@@ -25,18 +27,25 @@ function findTonicChord(songChords, lastChord, key) {
 /** Whether the last of `chords` already sounds final, even if it is not the tonic of `key`. */
 function isResolved(chords, closingBars, key) {
   const last = chords.at(-1);
-  const family = familyOf(last);
-  if (!['major', 'minor', 'power'].includes(family)) return false;
+  if (!isStable(last)) return false;
+  if (stepInKey(last, key) === 0) return true;
+  if (last.bass) return false;
+
   const isTriad = describeQuality(last.quality).semitones.length <= 3;
   const isOpeningChord = hasSameRoot(last, chords[0]);
-  const isHalfCadence = isTriad && !isOpeningChord && isCadence(last, { root: tonicOf(key) });
-  if (isHalfCadence) return false;
-  if (closingBars.flat().every((chord) => hasSameRoot(chord, last))) return true;
+  const leadsToTonic = isCadence(last, { root: tonicOf(key) });
+  if (leadsToTonic && isTriad && !isOpeningChord) return false;
+  const closingChords = closingBars.flat().filter((chord) => chord.root);
+  if (closingChords.every((chord) => hasSameRoot(chord, last))) return true;
+  if (closingChords.some((chord) => stepInKey(chord, key) === 0)) return false;
 
+  const isMajorSixthOrSeventh = familyOf(last) === 'major' && !isTriad;
+  if (isMajorSixthOrSeventh && !leadsToTonic) return true;
   const previous = chords.findLast((chord) => !hasSameRoot(chord, last));
-  if (!previous || !isFifthAbove(previous, last)) return false;
   const isRelativeTonic = stepInKey(last, key) === (isMinorKey(key) ? 3 : 9);
-  return isOpeningChord || isRelativeTonic || (family === 'major' && !isTriad);
+  return (
+    isFifthAbove(previous, last) && (isOpeningChord || isRelativeTonic || isMajorSixthOrSeventh)
+  );
 }
 
 /**
@@ -52,7 +61,8 @@ export function findFinalChord(playedBars, songBars, key) {
   if (isResolved(chords, closingBars, key)) return { root: last.root, quality: last.quality };
 
   const songChords = songBars.flat().filter((chord) => chord.root);
-  const tonic = findTonicChord(songChords, last, key);
+  const isStableTonic = (chord) => chord.root && stepInKey(chord, key) === 0 && isStable(chord);
+  const tonic = closingBars.flat().find(isStableTonic) ?? findTonicChord(songChords, last, key);
   const isNearTonic =
     isCadence(last, tonic) || closingBars.flat().some((chord) => hasSameRoot(chord, tonic));
   const isSecondaryDominant = !isNearTonic && familyOf(last) === 'dominant';

@@ -73,12 +73,12 @@ function listInversions(pitchClasses, { topPitch, spacing }) {
 
 /** Lists the stacks of fourths in the chord's scale that contain its defining tones. */
 function listQuartalVoicings(harmony, { topPitch }) {
-  if (harmony.isSlash || harmony.third === undefined || harmony.scale.length !== 7) return [];
-  // On a plain minor seventh chord the whole mode is available, and any stack with a guide tone.
-  const isModalMinor = harmony.definingTones.join() === '3,10';
-  const definingTones = toneSet(harmony.definingTones, harmony.root);
+  if (harmony.isSlash || harmony.seventh === undefined || harmony.scale.length !== 7) return [];
+  // A plain minor seventh chord may also go without its third, as in modal playing.
+  const isPlainMinorSeventh = harmony.definingTones.join() === '3,10';
+  const sufficientSets = [harmony.definingTones, ...(isPlainMinorSeventh ? [[0, 10]] : [])];
   const statesChord = (pitches) =>
-    isModalMinor ? toneSet(pitches) & definingTones : holdsAll(toneSet(pitches), definingTones);
+    sufficientSets.some((tones) => holdsAll(toneSet(pitches), toneSet(tones, harmony.root)));
   const buildStacks = (lowPitch) =>
     QUARTAL_STEPS.map((steps) => steps.map((step) => moveByScaleSteps(harmony, lowPitch, step)));
   return rateVoicings(

@@ -11,6 +11,7 @@ import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
 //   b       the flat fifth, as a passing note
 //   x       a dead note
 const LOWER_DEGREES = { s: 5, l: 6, t: 7 };
+const MELODIC_SYMBOLS = /[34678b]/;
 const FLAT_FIFTH = 6;
 const DEFAULT_ROOT_RANGE = 12;
 /** A run may lead to a root this many semitones above the root range, where it then stays. */
@@ -33,14 +34,15 @@ function selectRootPitch({ bass }, previousPitch, part, isRunTarget = false) {
   );
 }
 
-function getSymbolPitch(symbol, harmony, rootPitch, part) {
+/** With `isMelodic`, a high fifth stays above the root, so that the line keeps its shape. */
+function getSymbolPitch(symbol, harmony, rootPitch, part, isMelodic) {
   const { minPitch = BASS_MIN_PITCH, maxPitch = BASS_MAX_PITCH, isBluesy } = part;
   // A slash chord exists for its bass note, so the riff stays on that note.
   if (harmony.isSlash && symbol !== '8') return rootPitch;
   if (symbol === 'b') return rootPitch + FLAT_FIFTH;
   const degree = LOWER_DEGREES[symbol] ?? Number(symbol);
   const pitch = rootPitch + getDegreeSemitones(harmony, degree, isBluesy);
-  const isHighFifth = degree === 5 && !part.restartsOnChange && pitch > minPitch + MAX_FIFTH_HEIGHT;
+  const isHighFifth = degree === 5 && !isMelodic && pitch > minPitch + MAX_FIFTH_HEIGHT;
   const fitsBelow = symbol in LOWER_DEGREES && pitch - 12 >= minPitch;
   return pitch > maxPitch || isHighFifth || fitsBelow ? pitch - 12 : pitch;
 }
@@ -116,6 +118,7 @@ export function playRiff(pattern, player) {
   state.barsOnChord = isRestart ? 0 : (state.barsOnChord ?? 0) + 1;
   let statedSpan = state.tiedBeats > 0 || !isRestart ? firstSpan : undefined;
   const hits = getAlignedHits(pattern, player);
+  const isMelodic = MELODIC_SYMBOLS.test(pattern);
 
   const events = hits.map((hit) => {
     const { beat, length, symbol, span } = hit;
@@ -126,7 +129,7 @@ export function playRiff(pattern, player) {
     statedSpan = span;
     if (isFirstOfChord && symbol !== '8') event.pitch = state.rootPitch;
     else if (span.harmony.isSlash || !APPROACH_SYMBOLS.includes(symbol)) {
-      event.pitch = getSymbolPitch(symbol, span.harmony, state.rootPitch, part);
+      event.pitch = getSymbolPitch(symbol, span.harmony, state.rootPitch, part, isMelodic);
     }
     return event;
   });

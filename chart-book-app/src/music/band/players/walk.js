@@ -32,6 +32,7 @@ const REGISTER_COST_PER_SEMITONE = 0.22;
 const SAME_CHORD_INVERSION_RATE = 0.7;
 const MAX_SEGMENT_NOTES = 4;
 const ORNAMENT_ACCENT = 0.8;
+const MIN_ORNAMENTED_NOTE_SECONDS = 0.28;
 
 /** Returns the beats of the notes of `span`, in groups of at most MAX_SEGMENT_NOTES. */
 function splitIntoSegments({ start, end, isHeld }, noteLength) {
@@ -65,7 +66,7 @@ function listTargets({ root, bass, third = 7, fifth }, isInversion, centerPitch)
 /** A phrase, a slash chord, a held chord and a one-note chord all start on the bass note. */
 function canInvert(targetSpan, isPhraseStart, { inversionRate, noteLength }) {
   const { harmony, isHeld, start, end } = targetSpan;
-  if (inversionRate === 0 || isPhraseStart || isHeld || harmony.isSlash) return false;
+  if (inversionRate === 0 || isPhraseStart || isHeld || harmony.chord.bass) return false;
   return end - start >= 2 * noteLength;
 }
 
@@ -119,6 +120,7 @@ const subdivideEvent = (event, pitches) =>
 
 /** Returns `event` alone, as a falling triplet, or with a skip note before `nextPitch`. */
 function addOrnament(event, nextPitch, harmony, settings, { context, random }) {
+  if (event.length * context.beatSeconds < MIN_ORNAMENTED_NOTE_SECONDS) return [event];
   const density = 0.6 + context.energy;
   if (random() < settings.dropRate * density && isChordTone(harmony, event.pitch)) {
     const middlePitch = findChordToneBelow(harmony, event.pitch);

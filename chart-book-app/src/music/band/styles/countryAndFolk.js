@@ -102,7 +102,11 @@ const TRAIN_BEAT = {
       { snare: 'ogXg ogXg ogXg ogXg', kick: 'x x x x', footHat: '.o .o .o .o' },
       { snare: 'ogXg ogXg ogXg oxXg', kick: 'x x x x', footHat: '.o .o .o .o' },
     ],
-    fills: [{ snare: 'XggX ggXg' }, { snare: 'ogXg xxXX' }, { snare: 'oXgX gXxX' }],
+    fills: [
+      { snare: 'XggX ggXg', kick: 'x..x ..x.' },
+      { snare: 'ogXg xx..', floorTom: '. ..xx' },
+      { snare: 'oXgX gXX.' },
+    ],
     phraseAccent: { crash: 'o' },
     lifted: { layer: { tambourine: '.o .o .o .o' } },
   },
@@ -215,7 +219,10 @@ const FOLK_JIG = {
   drums: {
     sound: 'brush-kit',
     patterns: [{ floorTom: 'xgg xgg' }, { floorTom: 'xgo xgg|xgg xgo' }],
-    fills: [{ floorTom: '. x..', lowTom: '. .ox' }, { floorTom: '. xox' }],
+    fills: [
+      { floorTom: 'xgg x..', lowTom: '. .ox' },
+      { floorTom: 'xgo .ox', highTom: '. x..' },
+    ],
     lifted: { patterns: [{ floorTom: 'Xgo xgo', tambourine: '. o' }] },
   },
   comp: {

@@ -319,7 +319,9 @@ const LATIN_AND_SWING = {
     ],
     fills: [{ snare: 'xo .', highTom: '. x.', floorTom: '. .x' }, ...FAST_SWING_FILLS],
     phraseAccent: { crash: 'o', kick: 'x' },
+    lifted: { layer: { openConga: '. . . oo', mutedConga: 'gg og gg .' } },
     bridge: {
+      layer: undefined,
       patterns: [{ ride: 'x Xo x Xo', ...HAT_ON_TWO_AND_FOUR }],
       overlays: [{ snare: '. .o . .?' }, { snare: '.g . . .', kick: '. .o . .' }],
     },

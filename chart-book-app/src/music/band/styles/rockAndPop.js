@@ -52,7 +52,7 @@ const STRAIGHT_ROCK = {
     voicing: 'power',
     strumSeconds: 0.003,
     patterns: ['Mm mm Mm mm', 'xm mx mm xm', 'xm mm mm mm|Mm mm mx mm'],
-    lifted: { patterns: ['x pp xp pp', 'x -x -p xp', 'x - -p pp|xp px -p xp'] },
+    lifted: { patterns: ['Xx xx Xx xx', 'X -X -x Xx', 'X - -x xx|Xx xX -x Xx'] },
   },
   extra: {
     sound: 'organ',
