@@ -1,4 +1,5 @@
 import { meterOf } from '../chart/meter.js';
+import { getOrCreate } from './cache.js';
 import { STYLES, STYLES_BY_ID } from './styles/catalog.js';
 
 /** [keywords, style id], for normalized labels. The first match wins, so specific rules lead. */
@@ -107,11 +108,11 @@ const METER_REPLACEMENTS = {
 const DEFAULT_STYLE_ID = 'medium-swing';
 /** Bounds the time that KEYWORD_RULES take on arbitrary input. */
 const MAX_LABEL_LENGTH = 80;
+const MAX_CACHED_LABELS = 1000;
 
 /** Lowercases `label`, strips its accents and replaces its punctuation with single spaces. */
 const normalizeLabel = (label) =>
   label
-    .slice(0, MAX_LABEL_LENGTH)
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -120,12 +121,21 @@ const normalizeLabel = (label) =>
 
 const STYLE_IDS_BY_NAME = new Map(STYLES.map(({ id, name }) => [normalizeLabel(name), id]));
 
-function matchStyleId(label = '') {
+function searchStyleId(label) {
   const text = normalizeLabel(label);
-  if (!text) return undefined;
+
   return (
     STYLE_IDS_BY_NAME.get(text) ?? KEYWORD_RULES.find(([keywords]) => keywords.test(text))?.[1]
   );
+}
+
+const styleIdsByLabel = new Map();
+
+/** Returns the id for `label`, or null. Cached, since a playlist repeats a few labels many times. */
+function matchStyleId(label = '') {
+  if (styleIdsByLabel.size >= MAX_CACHED_LABELS) styleIdsByLabel.clear();
+  const key = label.slice(0, MAX_LABEL_LENGTH);
+  return getOrCreate(styleIdsByLabel, key, () => searchStyleId(key) ?? null);
 }
 
 function classifyMeter(timeSig) {

@@ -1,8 +1,6 @@
 import { STYLES_BY_ID } from './styles/catalog.js';
 
 export { STYLES } from './styles/catalog.js';
-export { findNearestStyle as nearestStyle } from './styleMatching.js';
-export { createPreviewSong as previewSong } from './stylePreview.js';
 
 export const styleById = (id) => STYLES_BY_ID.get(id) ?? STYLES_BY_ID.get('medium-swing');
 
