@@ -1,9 +1,9 @@
-import { getDegreeSemitones, transposeAbove } from '../harmony.js';
+import { getDegreeSemitones } from '../harmony.js';
 import { getBarHits } from '../patterns.js';
 import { alignHits } from './alignment.js';
 import { APPROACH_SYMBOLS, getApproachPitches } from './approaches.js';
-import { findMinimum } from './findMinimum.js';
 import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
+import { reduceLeaps, selectRootPitch } from './riffOctaves.js';
 
 // Riff symbols, besides APPROACH_SYMBOLS:
 //   1 to 8  degrees of the chord, upward from its root
@@ -13,26 +13,10 @@ import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
 const LOWER_DEGREES = { s: 5, l: 6, t: 7 };
 const MELODIC_SYMBOLS = /[34678b]/;
 const FLAT_FIFTH = 6;
-const DEFAULT_ROOT_RANGE = 12;
-/** A run may lead to a root this many semitones above the root range, where it then stays. */
-const RUN_TARGET_MARGIN = 4;
 /** Semitones above the lowest pitch, past which a fifth is played below its root instead. */
 const MAX_FIFTH_HEIGHT = 20;
 
 const ACCENTS = { downbeat: 1.03, plain: 0.98, pickup: 0.87, dead: 0.8 };
-
-/** Selects the octave of the bass note: near `previousPitch`, and within the part's root range. */
-function selectRootPitch({ bass }, previousPitch, part, isRunTarget = false) {
-  const { minRoot = BASS_MIN_PITCH, rootRange = DEFAULT_ROOT_RANGE } = part;
-  const lowPitch = transposeAbove(minRoot, bass);
-  const margin = isRunTarget || previousPitch === lowPitch + 12 ? RUN_TARGET_MARGIN : 0;
-  if (lowPitch + 12 > minRoot + rootRange + margin) return lowPitch;
-  const center = minRoot + rootRange / 2;
-  return findMinimum(
-    [lowPitch, lowPitch + 12],
-    (pitch) => Math.abs(pitch - (previousPitch ?? center)) + Math.abs(pitch - center) / 2
-  );
-}
 
 /** With `isMelodic`, a high fifth stays above the root, so that the line keeps its shape. */
 function getSymbolPitch(symbol, harmony, rootPitch, part, isMelodic) {
@@ -82,9 +66,10 @@ function getAlignedHits(pattern, { part, context, state }) {
 function selectTargetPitch(events, { part, context, state }) {
   const nextHarmony = context.spans.at(-1).next?.harmony;
   if (!nextHarmony) return undefined;
-  if (!state.endsInApproach) return selectRootPitch(nextHarmony, state.rootPitch, part);
-  const fromPitch = events.findLast(({ pitch }) => pitch !== undefined)?.pitch;
-  return selectRootPitch(nextHarmony, fromPitch, part, true);
+  const nearRootPitch = selectRootPitch(nextHarmony, state.rootPitch, part);
+  const lastPitch = events.findLast(({ pitch }) => pitch !== undefined)?.pitch;
+  const followsLastPitch = state.endsInApproach || lastPitch - nearRootPitch > 12;
+  return followsLastPitch ? selectRootPitch(nextHarmony, lastPitch, part, true) : nearRootPitch;
 }
 
 /** Sets the pitch of each approach note in `events`, working backward from its target. */
@@ -137,6 +122,7 @@ export function playRiff(pattern, player) {
   state.endsInApproach = events.length > 0 && events.at(-1).pitch === undefined;
   state.targetPitch = selectTargetPitch(events, player);
   resolveApproaches(events, hits, player);
+  reduceLeaps(events, state.targetPitch);
   state.rootPitch = state.targetPitch ?? state.rootPitch;
   state.previousPitch = events.at(-1)?.pitch;
   return events;

@@ -16,7 +16,7 @@ import { searchWalkingLine } from './walkSearch.js';
 const DEFAULT_SETTINGS = {
   noteLength: 1,
   halfStepRate: 0.46,
-  inversionRate: 0.28,
+  inversionRate: 0.27,
   stepCost: 0,
   skipRate: 0,
   dropRate: 0,
@@ -76,10 +76,12 @@ function planSegment(span, noteCount, isSpanEnd, settings, { context, state, ran
   const isNewChord = targetSpan !== span && targetSpan.isChange;
   const isPhraseStart = context.isPhraseEnd && targetSpan.start === context.beatCount;
   const inversionRate = isNewChord ? settings.inversionRate : SAME_CHORD_INVERSION_RATE;
-  state.isInversion =
-    !state.isInversion &&
-    canInvert(targetSpan, isPhraseStart, settings) &&
-    random() < inversionRate;
+  // Neither two new chords in a row nor two segments of one chord start away from the bass note.
+  const followsInversion = isNewChord ? state.isLastChangeInverted : state.isLastSegmentInverted;
+  const isInversion =
+    !followsInversion && canInvert(targetSpan, isPhraseStart, settings) && random() < inversionRate;
+  state.isLastSegmentInverted = isInversion;
+  if (isNewChord) state.isLastChangeInverted = isInversion;
 
   const contour = Math.sin((2 * Math.PI * context.barIndex) / CONTOUR_PERIOD_BARS);
   const centerPitch = isPhraseStart
@@ -90,7 +92,7 @@ function planSegment(span, noteCount, isSpanEnd, settings, { context, state, ran
     noteCount,
     firstPitch: state.targetPitch ?? transposeAbove(CENTER_PITCH - 6, span.harmony.bass),
     previousPitch: state.previousPitch,
-    targets: listTargets(targetSpan.harmony, state.isInversion, centerPitch),
+    targets: listTargets(targetSpan.harmony, isInversion, centerPitch),
     prefersHalfStep: random() < (isNewChord ? settings.halfStepRate : settings.halfStepRate / 2),
     stepCost: settings.stepCost,
   };

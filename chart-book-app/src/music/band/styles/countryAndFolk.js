@@ -198,6 +198,7 @@ const FOLK_STRUM = {
     strumSeconds: 0.008,
     patterns: ['x Xu -u xu', 'x Xu -u xu|x Xu xu xu', 'l Xu -u Xu'],
     turnarounds: ['x Xu xu Xu'],
+    lifted: { patterns: ['xu Xu -U Xu', 'x Xu xu Xu|xu Xu -U Xu'] },
   },
 };
 
@@ -231,6 +232,8 @@ const FOLK_JIG = {
     isSustained: true,
     strumSeconds: 0.004,
     patterns: ['Xul xul', 'Xul xul|X-l xul', 'Xul Xup'],
+    turnarounds: ['X-U xuX'],
+    lifted: { patterns: ['Xup Xup', 'Xup xuX|-ul Xup'] },
   },
 };
 

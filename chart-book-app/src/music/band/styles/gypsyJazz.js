@@ -46,6 +46,7 @@ const GYPSY_WALTZ = {
     restartsOnChange: true,
     patterns: ['1 . .|s . .', '1 . .|5 . .'],
     turnarounds: ['1 w w', '1 . c'],
+    lifted: { leadIns: ['1 . c', '1 . n', '1 w w'] },
   },
   drums: {
     sound: 'string-chop',
