@@ -89,6 +89,7 @@ function playLowLine(pattern, { part, sound, context, state }) {
     maxPitch: minPitch + 24,
     minRoot: minPitch,
     rootRange: 11,
+    rootMargin: 0,
     maxAnticipation: part.maxAnticipation,
     restartsOnChange: part.restartsOnChange,
   };

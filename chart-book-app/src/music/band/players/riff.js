@@ -122,7 +122,7 @@ export function playRiff(pattern, player) {
   state.endsInApproach = events.length > 0 && events.at(-1).pitch === undefined;
   state.targetPitch = selectTargetPitch(events, player);
   resolveApproaches(events, hits, player);
-  reduceLeaps(events, state.targetPitch);
+  reduceLeaps(events, state.targetPitch, part);
   state.rootPitch = state.targetPitch ?? state.rootPitch;
   state.previousPitch = events.at(-1)?.pitch;
   return events;

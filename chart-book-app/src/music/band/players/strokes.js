@@ -28,13 +28,13 @@ const selectSecondVoiceOctaves = (pitches) => selectDoubleOctave(pitches.slice(1
 const selectHalfStepBelow = (pitches) => pitches.map((pitch) => pitch - 1);
 const selectHalfStepAbove = (pitches) => pitches.map((pitch) => pitch + 1);
 
-/** Raises each voice to the triad a fourth above the root, if that triad is in the scale. */
+/** Moves each voice to the triad a fourth above the root, if that triad is in the scale. */
 function selectSubdominant(pitches, { root, fifth, scale, isSlash }) {
   const isInScale = SUBDOMINANT_TONES.every((tone) => scale.includes(tone));
   if (isSlash || fifth !== 7 || !isInScale) return pitches;
-  const raiseToTriad = (pitch) =>
-    Math.min(...SUBDOMINANT_TONES.map((tone) => transposeAbove(pitch, root + tone)));
-  return [...new Set(pitches.map(raiseToTriad))];
+  const moveToTriad = (pitch) =>
+    Math.min(...SUBDOMINANT_TONES.map((tone) => transposeAbove(pitch - 2, root + tone)));
+  return [...new Set(pitches.map(moveToTriad))];
 }
 
 /** The tenth above a pianist's left-hand root. A slash chord takes the octave instead. */
