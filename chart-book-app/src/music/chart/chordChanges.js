@@ -1,5 +1,5 @@
 import { chordText } from '../theory/chords.js';
-import { stepInKey } from '../theory/scales/harmony.js';
+import { hasInterval, stepInKey } from '../theory/scales/harmony.js';
 import { localKeys } from '../theory/scales/localKeys.js';
 import { meterOf } from './meter.js';
 import { playOrder } from './playOrder.js';
@@ -15,7 +15,7 @@ import { soundingChords } from './soundingChords.js';
  * @property {number[]} measures The index of each written measure that it sounds in.
  */
 
-const MIN_MODAL_TONIC_MEASURES = 4;
+const MIN_VAMP_MEASURES = 4;
 
 /** For each of `chords`, the nearest earlier chord on another root. The sequence is cyclic. */
 function findPreviousChords(chords) {
@@ -34,17 +34,18 @@ function addHarmonicContext(changes, homeKey) {
   // The form repeats, so a cadence can span its end and its start.
   const turnaround = chords.slice(-2);
   const keys = localKeys(turnaround.concat(chords, nextChords.at(-1) ?? []), homeKey);
-  const isModal = changes.some(
-    ({ chord, measures }) =>
-      measures.length >= MIN_MODAL_TONIC_MEASURES && stepInKey(chord, homeKey) === 0
-  );
+  const hasDorianTonic = changes
+    .filter(({ chord }) => stepInKey(chord, homeKey) === 0)
+    .some(
+      ({ chord, measures }) => measures.length >= MIN_VAMP_MEASURES || hasInterval(chord, '6M')
+    );
   return changes.map((change, index) => ({
     ...change,
     key: keys[turnaround.length + index],
     previous: previousChords[index],
     next: nextChords[index],
     afterNext: nextByChord.get(nextChords[index]),
-    isModal,
+    hasDorianTonic,
   }));
 }
 

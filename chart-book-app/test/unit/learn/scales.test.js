@@ -58,6 +58,13 @@ const PROGRESSIONS = [
     'C',
     'C^7 ionian, C-7 dorian, F7 lydianDominant, G^7 ionian',
   ],
+  ['I and IV keep the flat seventh of bVII', 'A', 'A mixolydian, G lydian, D ionian'],
+  ['a suspended flat nine is Phrygian', 'E-', 'E7b9sus phrygian, F^7/E lydian'],
+  [
+    'a tonic with a sixth makes its seventh chord Dorian',
+    'G-',
+    'G-7 dorian, G-6 melodicMinor, Ah7 locrian',
+  ],
   ['borrowed chords', 'C', 'C ionian, Ab^7 lydian, Bb lydian, F-6 melodicMinor'],
   ['a modal tune is Dorian', 'D-', 'D-7 dorian, Eb-7 dorian'],
   [

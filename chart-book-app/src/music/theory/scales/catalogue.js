@@ -48,7 +48,7 @@ export const FAMILY_SCALES = {
   minor: names('dorian aeolian minorPentatonic minorBlues melodicMinor harmonicMinor phrygian'),
   dominant: names(`mixolydian bebopDominant lydianDominant halfWhole altered dominantBlues
     phrygianDominant wholeTone mixolydianFlat6`),
-  suspended: names(`mixolydian suspendedPentatonic dorian ionian dorianFlat2 phrygian
+  suspended: names(`mixolydian suspendedPentatonic dorian ionian phrygian dorianFlat2
     mixolydianFlat6`),
   power: names('minorPentatonic majorPentatonic minorBlues mixolydian'),
   augmented: names('wholeTone lydianAugmented augmented ionianSharp5'),

@@ -7,11 +7,11 @@ import { familyOf, hasInterval, isDiatonic, modeInKey, rootMove, stepInKey } fro
  * @property {object} [previous]
  * @property {object} [next]
  * @property {object} [afterNext]
- * @property {boolean} [isModal] Whether the song sustains its tonic chord, as modal tunes do.
+ * @property {boolean} [hasDorianTonic] Whether the song sustains its tonic or writes it with a sixth.
  */
 
 // Steps above the tonic and moves of the root, in semitones.
-const [I, II, III, IV, V, VI, VII] = [0, 2, 4, 5, 7, 9, 11];
+const [I, II, III, IV, V, VI, FLAT_VII, VII] = [0, 2, 4, 5, 7, 9, 10, 11];
 const [UP_A_SEMITONE, UP_A_TONE, DOWN_A_FIFTH, DOWN_A_SEMITONE] = [1, 2, 5, 11];
 
 const TOWARD_MINOR = ['phrygianDominant', 'altered', 'halfWhole', 'mixolydianFlat6'];
@@ -57,8 +57,16 @@ function rankForDominant(analysis) {
   return hasInterval(analysis.chord, '13m') ? [...scales, 'mixolydianFlat6'] : scales;
 }
 
+const isNextToFlatSeven = ({ previous, next, key }) =>
+  [previous, next].some(
+    (chord) => chord && familyOf(chord) === 'major' && stepInKey(chord, key) === FLAT_VII
+  );
+
 function rankForMajor(analysis) {
   const { chord, next, step, move, mode, isInKey } = analysis;
+  // In I-bVII-IV the seventh of the key stays flat over all three chords.
+  if (isInKey && step === I && isNextToFlatSeven(analysis)) return ['mixolydian', mode];
+  if (isInKey && step === IV && isNextToFlatSeven(analysis)) return ['ionian', mode];
   if (isInKey) return [mode];
   const isBackDoorTarget = hasInterval(chord, '7M') && followsDominant(analysis, UP_A_TONE);
   if (step === I || isBackDoorTarget) return ['ionian'];
@@ -70,10 +78,11 @@ function rankForMajor(analysis) {
 }
 
 /** A minor tonic follows the key signature unless the harmony is modal. */
-function rankForMinorTonic({ chord, next, move, nextFamily, isModal }) {
+function rankForMinorTonic({ chord, next, move, nextFamily, hasDorianTonic }) {
   if (hasInterval(chord, '6M')) return ['melodicMinor'];
-  const isVamp = isModal || !next || (move === UP_A_SEMITONE && nextFamily === 'minor');
-  const isModalSeventh = hasInterval(chord, '7m') && (isVamp || hasInterval(chord, '9M'));
+  const isVamp = !next || (move === UP_A_SEMITONE && nextFamily === 'minor');
+  const isModalSeventh =
+    hasInterval(chord, '7m') && (hasDorianTonic || isVamp || hasInterval(chord, '9M'));
   const precedesMajorFour = move === DOWN_A_FIFTH && nextFamily === 'major';
   return isModalSeventh || precedesMajorFour ? ['dorian'] : ['aeolian'];
 }
@@ -84,10 +93,11 @@ function rankForMinor(analysis) {
   // iii to VI7 looks like a ii-V, but is heard in the key.
   if (precedesDominant && step !== III) return ['dorian'];
   if (step === I && isMinorKey(key)) return rankForMinorTonic(analysis);
-  // The dominant of iii has just sounded its natural ninth, which Phrygian would contradict.
   const isTonicized = !precedesDominant && followsDominant(analysis, DOWN_A_FIFTH);
-  if (isInKey) return mode === 'phrygian' && isTonicized ? ['aeolian', mode] : [mode];
-  return hasInterval(chord, '6M') ? ['melodicMinor'] : [];
+  if (hasInterval(chord, '6M') && (isTonicized || !isInKey)) return ['melodicMinor'];
+  if (!isInKey) return [];
+  // The dominant of iii has just sounded its natural ninth, which Phrygian would contradict.
+  return mode === 'phrygian' && isTonicized ? ['aeolian', mode] : [mode];
 }
 
 const rankByKey = ({ isInKey, mode }) => (isInKey ? [mode] : []);
