@@ -18,11 +18,11 @@ const listRoots = (quality) =>
 
 export default function ChordPicker({ chord, onChange }) {
   const { t } = useTranslation();
-  const { width, isWide } = useScreenShape();
+  const { width, isWide, isShort } = useScreenShape();
   const rootIndex = pitchClass(chord.root);
   const roots = listRoots(chord.quality);
   const rootOptions = roots.map((root, index) => ({ value: index, label: printedNote(root) }));
-  const QualityPicker = isWide ? QualityGroups : QualityRow;
+  const QualityPicker = isWide && !isShort ? QualityGroups : QualityRow;
 
   const handleRoot = (index) => onChange({ root: roots[index], quality: chord.quality });
   const handleQuality = (quality) => onChange({ root: listRoots(quality)[rootIndex], quality });
