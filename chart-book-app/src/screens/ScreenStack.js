@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import IncomingCharts from '../components/importing/IncomingCharts.js';
 import { colors } from '../constants/look.js';
 import { useServices } from '../stores/hooks.js';
@@ -17,9 +16,6 @@ import HomeTabs from './HomeTabs.js';
 import ImportScreen from './ImportScreen.js';
 import PlaylistScreen from './PlaylistScreen.js';
 import RecordingsScreen from './RecordingsScreen.js';
-
-// The default on phones. In a browser it hides inactive tabs, which would otherwise be focusable.
-enableScreens();
 
 const Stack = createStackNavigator();
 
