@@ -18,7 +18,7 @@ async function openPlaylistShareSheet(page, songs) {
     playlists: [{ name: 'Friday Set', songs: [...songs.keys()] }],
   });
   await page.goto(`/playlist/${playlistIds[0]}`);
-  await press(page, 'Share');
+  await press(page, 'Share playlist');
 }
 
 async function downloadText(page, buttonLabel) {
