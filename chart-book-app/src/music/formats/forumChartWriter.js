@@ -15,18 +15,24 @@ const PAGE_LAYOUTS = [
   { minWidth: 1, alignsRows: false },
 ];
 
-/** The empty cells needed so that a section or a coda starts a row and no bar spans two rows. */
-function getPaddingWidth(measure, { width, isCodaTarget }, cellCount) {
+/**
+ * The number of empty cells to put before a bar, so that a section or a coda starts a row, a second
+ * ending sits under the first, and no bar spans two rows.
+ */
+function getPaddingWidth(measure, { width, isCodaTarget }, { cellCount, firstEndingColumn }) {
   // The cells that follow a two-bar repeat sign are its second bar, so no padding may precede it.
   if (measure.simile === 'pairSecond') return 0;
-  const remainingCells = (CELLS_PER_ROW - (cellCount % CELLS_PER_ROW)) % CELLS_PER_ROW;
-  return measure.sectionLabel || isCodaTarget || width > remainingCells ? remainingCells : 0;
+  const getDistanceTo = (column) =>
+    (column + CELLS_PER_ROW - (cellCount % CELLS_PER_ROW)) % CELLS_PER_ROW;
+  if (measure.sectionLabel || isCodaTarget) return getDistanceTo(0);
+  if (measure.ending === 2) return getDistanceTo(firstEndingColumn);
+  return width > getDistanceTo(0) ? getDistanceTo(0) : 0;
 }
 
 function writePage(song, { minWidth, alignsRows }) {
   const timeSigs = timeSigsOf(song);
   const codaTargetIndex = song.measures.findLastIndex((measure) => measure.coda);
-  const page = { chart: '', cellCount: 0, losses: new Set() };
+  const page = { chart: '', cellCount: 0, firstEndingColumn: 0, losses: new Set() };
   let isPreviousClosed = true;
   song.measures.forEach((measure, index) => {
     const isCodaTarget = index === codaTargetIndex;
@@ -38,11 +44,10 @@ function writePage(song, { minWidth, alignsRows }) {
       minWidth,
     };
     const { text, width, isClosed } = writeForumBar(measure, context, page.losses);
-    const padding = alignsRows
-      ? getPaddingWidth(measure, { width, isCodaTarget }, page.cellCount)
-      : 0;
+    const padding = alignsRows ? getPaddingWidth(measure, { width, isCodaTarget }, page) : 0;
     if (padding > 0 && !isPreviousClosed) page.chart += '|';
     page.chart += ' '.repeat(padding) + text;
+    if (measure.ending === 1) page.firstEndingColumn = (page.cellCount + padding) % CELLS_PER_ROW;
     page.cellCount += padding + width;
     isPreviousClosed = isClosed;
   });
