@@ -103,7 +103,7 @@ test('a differing duplicate is compared and replaced, and the rest are skipped',
   await toggleSwitch(page, 'Do this for all');
   await press(page, 'Skip');
   await expect(
-    shownText(page, '1 of your charts was replaced. 2 duplicates were skipped.')
+    page.getByText('1 of your charts was replaced. 2 duplicates were skipped.')
   ).toBeVisible();
 });
 
@@ -118,7 +118,7 @@ test('files dropped on another screen open the preview', async ({ page }) => {
   await page.goto('/');
   await expect(shownText(page, 'No songs yet')).toBeVisible();
   await page.evaluate(dropFiles, [[SET_LINK], ['Title: Typed\n| C |']]);
-  await expect(shownText(page, '4 of 4 selected')).toBeVisible();
+  await expect(shownText(page, '4 selected')).toBeVisible();
 });
 
 test('a file over the size limit is refused', async ({ page }) => {
@@ -132,16 +132,17 @@ test('reading can be cancelled', async ({ page }) => {
   await openImport(page);
   // Presses Cancel as soon as it is rendered, so that the test does not race the reader.
   await page.evaluate(() => {
-    new MutationObserver(() => {
+    new MutationObserver((_records, observer) => {
       if (!document.querySelector('[aria-label="Reading charts"]')) return;
       document.querySelector('[aria-label="Cancel"]').click();
+      observer.disconnect();
       window.wasCancelled = true;
     }).observe(document.body, { childList: true, subtree: true });
   });
   await previewFile(page, `${SET_LINK}\n`.repeat(5000));
   await page.waitForFunction(() => window.wasCancelled);
   await previewText(page, 'Title: Typed\n| C |');
-  await expect(shownText(page, '1 of 1 selected')).toBeVisible();
+  await expect(shownText(page, '1 selected')).toBeVisible();
 });
 
 test('a failed write is reported and leaves the library unchanged', async ({ page }) => {

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   chart: {
     flex: 1,
     marginHorizontal: -space.md,
-    marginBottom: -space.md,
+    marginBottom: space.sm,
     overflow: 'hidden',
     borderRadius: radius.row,
   },

@@ -1,19 +1,23 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/look.js';
 import { useImporting } from '../../stores/hooks.js';
 import { getSuggestedResolution } from '../../stores/importing/findDuplicates.js';
+import Button from '../common/Button.js';
 import Dialog from '../common/Dialog.js';
 import Row from '../common/Row.js';
 import SwitchRow from '../common/SwitchRow.js';
+import { useScreenShape } from '../common/useScreenShape.js';
 import ChartPreviewSheet from './ChartPreviewSheet.js';
 
-// Dialog stacks its actions from the bottom up.
-const RESOLUTIONS = ['skip', 'replace', 'keepBoth'];
+const RESOLUTIONS = ['keepBoth', 'replace', 'skip'];
 
 /** Asks what to do with the first unresolved duplicate. */
 export default function DuplicateDialog() {
   const { t } = useTranslation();
+  const { isShort } = useScreenShape();
   const unresolved = useImporting((state) => state.unresolved);
   const duplicates = useImporting((state) => state.duplicates);
   const resolveDuplicate = useImporting((state) => state.resolveDuplicate);
@@ -29,11 +33,6 @@ export default function DuplicateDialog() {
     differentCount > 0 && t('importing.duplicate.differentCount', { count: differentCount }),
     sameCount > 0 && t('importing.duplicate.sameCount', { count: sameCount }),
   ];
-  const actions = RESOLUTIONS.map((resolution) => ({
-    label: t(`importing.duplicate.${resolution}`),
-    kind: resolution === getSuggestedResolution(duplicate) ? 'primary' : 'secondary',
-    onPress: () => resolveDuplicate(resolution, { appliesToAll }),
-  }));
 
   return (
     <Dialog
@@ -41,7 +40,7 @@ export default function DuplicateDialog() {
       message={t(
         duplicate.isSameChart ? 'importing.duplicate.same' : 'importing.duplicate.different'
       )}
-      actions={[{ label: t('common.cancel'), kind: 'plain', onPress: dismissPrompt }, ...actions]}
+      actions={[{ label: t('common.cancel'), kind: 'plain', onPress: dismissPrompt }]}
       closeLabel={null}
       onClose={dismissPrompt}
     >
@@ -61,9 +60,26 @@ export default function DuplicateDialog() {
           onChange={setAppliesToAll}
         />
       )}
+      <View style={[styles.choices, isShort && styles.choicesInRow]}>
+        {RESOLUTIONS.map((resolution) => (
+          <Button
+            key={resolution}
+            label={t(`importing.duplicate.${resolution}`)}
+            kind={resolution === getSuggestedResolution(duplicate) ? 'primary' : 'secondary'}
+            style={styles.choice}
+            onPress={() => resolveDuplicate(resolution, { appliesToAll })}
+          />
+        ))}
+      </View>
       {isComparing && (
         <ChartPreviewSheet candidateId={candidate.id} onClose={() => setComparing(false)} />
       )}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: space.sm, marginBottom: -space.md },
+  choicesInRow: { flexDirection: 'row' },
+  choice: { flexGrow: 1 },
+});

@@ -73,7 +73,7 @@ export default function ImportPreview() {
     <>
       <BackHeader
         title={t('importing.title')}
-        subtitle={t('importing.selected', { count: selection.size, total: candidates.length })}
+        subtitle={t('importing.selected', { count: selection.size })}
         onBack={handleBack}
       >
         {candidates.length > 1 && (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useImporting } from '../../stores/hooks.js';
 import BackHeader from '../common/BackHeader.js';
 import Button from '../common/Button.js';
-import EmptyState from '../common/EmptyState.js';
 import ImportFailures from './ImportFailures.js';
+import StatusLayout from './StatusLayout.js';
 
 export default function ImportSummary({ onImportMore }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function ImportSummary({ onImportMore }) {
   return (
     <>
       <BackHeader title={t('importing.title')} />
-      <EmptyState
+      <StatusLayout
         icon={Check}
         title={t('importing.summary.imported', { count: counts.add + counts.replace })}
         message={details.filter(Boolean).join(' ') || t('importing.summary.ready')}
@@ -48,7 +48,7 @@ export default function ImportSummary({ onImportMore }) {
           />
         )}
         <Button kind="plain" label={t('importing.summary.importMore')} onPress={onImportMore} />
-      </EmptyState>
+      </StatusLayout>
     </>
   );
 }

@@ -10,7 +10,6 @@ import { writeShedbookLink } from '../../music/formats/shedbookLink.js';
 import { useNotices, useServices } from '../../stores/hooks.js';
 import { mapInSlices } from '../../utils/mapInSlices.js';
 import ProgressBar from '../common/ProgressBar.js';
-import Row from '../common/Row.js';
 import Rows from '../common/Rows.js';
 import Tile from '../common/Tile.js';
 import TileGrid from '../common/TileGrid.js';
@@ -64,18 +63,12 @@ export default function SendActions({ title, items, isPlaylist }) {
 
   return (
     <Rows>
-      <TileGrid columns={3}>
+      <TileGrid columns={2}>
         <Tile icon={Mail} label={t('share.mail')} onPress={handleMail} />
         <Tile icon={Link} label={t('share.copyLink')} onPress={handleCopyLink} />
         <Tile icon={FileText} label={t('share.file')} onPress={handleFile} />
+        <Tile icon={Users} label={t('share.forum.title')} onPress={handleForumLink} />
       </TileGrid>
-      <Row
-        leadsOn
-        icon={Users}
-        label={t('share.forum.title')}
-        detail={t('share.forum.detail')}
-        onPress={handleForumLink}
-      />
       {isPlaylist && job.isRunning && (
         <ProgressBar label={t('share.preparing')} fraction={job.progress} />
       )}

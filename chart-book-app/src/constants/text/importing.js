@@ -5,7 +5,7 @@ export default {
   file: {
     label: 'Open a file',
     detail: 'A playlist or chart that you were sent',
-    dropDetail: 'Or drop files anywhere in this window',
+    dropDetail: 'Or drop files on this window',
   },
   field: { label: 'Link or chart text', placeholder: 'irealb://…' },
   preview: 'Preview',
@@ -30,7 +30,7 @@ export default {
   failed_other: '{{count, number}} songs could not be read',
   showFailures: 'Show which and why',
   untitled: 'A song with no title',
-  selected: '{{count, number}} of {{total, number}} selected',
+  selected: '{{count, number}} selected',
   selectAll: 'Select all',
   selectNone: 'Select none',
   search: 'Search this import',
@@ -43,7 +43,7 @@ export default {
   duplicateDetail: 'In your library · {{detail}}',
   viewChart: 'View chart of {{title}}',
   chart: {
-    keyAndTempo: '{{key}} · {{tempo}} BPM',
+    keyAndTempo: '{{key}} · {{tempo}}\u00a0BPM',
     chosenKey: 'played in {{key}}',
     version: 'Version',
     incoming: 'New chart',

@@ -14,7 +14,6 @@ export default {
   file: 'Share as file',
   forum: {
     title: 'For iReal Pro',
-    detail: 'A link or file for bandmates on that app',
     complete: 'Every chord and sign fits. The band will play in iReal Pro’s nearest style.',
     incomplete: 'iReal Pro’s format cannot hold everything here:',
     copyLink: 'Copy iReal Pro link',
