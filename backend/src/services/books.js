@@ -3,10 +3,12 @@ import { LIMITS, describeSize } from '../limits.js';
 import { withAccountLocked } from '../models.js';
 import { Refusal, signedOut } from '../refusals.js';
 
-// Sequelize's upsert has no way to say "only if newer".
+// Sequelize's upsert has no way to say "only if newer". The items are bound as JSON Lines, because
+// an array parameter would have each of their quotes escaped here and unescaped by PostgreSQL.
 const KEEP_NEWEST = `
   INSERT INTO book_items AS stored (account_id, kind, id, updated_ms, json)
-  SELECT $accountId, * FROM unnest($kinds::text[], $ids::text[], $times::bigint[], $texts::text[])
+  SELECT $accountId, * FROM unnest(
+    $kinds::text[], $ids::text[], $times::bigint[], string_to_array($jsonLines, chr(10)))
   ON CONFLICT (account_id, kind, id) DO UPDATE
     SET updated_ms = excluded.updated_ms, json = excluded.json
     WHERE stored.updated_ms < excluded.updated_ms`;
@@ -17,11 +19,13 @@ const changedMeanwhile = () =>
 const bookFull = () =>
   new Refusal(413, 'bookFull', `A book holds up to ${describeSize(LIMITS.storedBookBytes)}`);
 
+const getRowKey = ({ kind, id }) => `${kind} ${id}`;
+
 /** One statement cannot write a row twice, so only the newest of each item is kept. */
 function withoutRepeats(rows) {
   const newest = new Map();
   for (const row of rows) {
-    const key = `${row.kind} ${row.id}`;
+    const key = getRowKey(row);
     if (!newest.has(key) || newest.get(key).updatedMs < row.updatedMs) newest.set(key, row);
   }
   return [...newest.values()];
@@ -30,13 +34,22 @@ function withoutRepeats(rows) {
 export function createBooks(database) {
   const { Account, BookItem } = database.models;
 
+  /** Most rows of a backup are unchanged, and sending their JSON to PostgreSQL is the main cost. */
+  async function filterNewerRows(accountId, rows, transaction) {
+    const attributes = ['kind', 'id', 'updatedMs'];
+    const where = { accountId };
+    const storedRows = await BookItem.findAll({ attributes, where, raw: true, transaction });
+    const storedTimes = new Map(storedRows.map((row) => [getRowKey(row), Number(row.updatedMs)]));
+    return rows.filter((row) => row.updatedMs > (storedTimes.get(getRowKey(row)) ?? -Infinity));
+  }
+
   async function keepNewest(accountId, rows, transaction) {
     const bind = {
       accountId,
       kinds: rows.map((row) => row.kind),
       ids: rows.map((row) => row.id),
       times: rows.map((row) => row.updatedMs),
-      texts: rows.map((row) => row.json),
+      jsonLines: rows.map((row) => row.json).join('\n'),
     };
     const type = QueryTypes.INSERT;
     const [, changed] = await database.query(KEEP_NEWEST, { bind, type, transaction });
@@ -75,7 +88,8 @@ export function createBooks(database) {
     merge: (accountId, rows, basedOn) =>
       withAccountLocked(database, accountId, async (account, transaction) => {
         if (basedOn !== undefined && basedOn !== String(account.revision)) throw changedMeanwhile();
-        const changed = await keepNewest(accountId, withoutRepeats(rows), transaction);
+        const newerRows = await filterNewerRows(accountId, rows, transaction);
+        const changed = await keepNewest(accountId, withoutRepeats(newerRows), transaction);
         if (changed) {
           const bytes = await storedBytes(accountId, transaction);
           if (bytes > LIMITS.storedBookBytes) throw bookFull();

@@ -4,6 +4,8 @@ import { checkBook } from './checkBook.js';
 
 const FORMAT = 'shedbook-book';
 const VERSION = 1;
+// On a phone, each chunk is a native write.
+const ITEMS_PER_CHUNK = 100;
 
 const BookFile = z.looseObject({
   format: z.literal(FORMAT),
@@ -14,11 +16,14 @@ const BookFile = z.looseObject({
 
 function* writeList(name, items) {
   yield `,\n"${name}":[`;
-  for (const [index, item] of items.entries()) yield `${index ? ',' : ''}\n${JSON.stringify(item)}`;
+  for (let start = 0; start < items.length; start += ITEMS_PER_CHUNK) {
+    const lines = items.slice(start, start + ITEMS_PER_CHUNK).map((item) => JSON.stringify(item));
+    yield `${start ? ',' : ''}\n${lines.join(',\n')}`;
+  }
   yield ']';
 }
 
-/** Yields the file's JSON an item at a time, so that a large book is never one string. */
+/** Yields the file's JSON in chunks, so that a large book is never one string. */
 export function* writeBookFile({ songs, playlists, settings }) {
   const head = { format: FORMAT, version: VERSION, savedAt: new Date().toISOString(), settings };
   yield JSON.stringify(head).slice(0, -1);

@@ -4,6 +4,7 @@ import { RANGES } from '../../music/limits.js';
 import { INSTRUMENT_SHIFTS } from '../../music/theory/keys.js';
 import { mapInSlices } from '../../utils/mapInSlices.js';
 import { SHARED_PREFERENCES } from '../preferenceStore.js';
+import { isSame } from './mergeItems.js';
 
 const id = z.string().regex(/^[\w-]{1,100}$/);
 const time = z.iso.datetime({ offset: true });
@@ -54,11 +55,10 @@ const Take = item({ name: z.string(), createdAt: time, durationSec: z.number() }
 
 const nestedItems = { settings: z.looseObject({}), takes: z.array(z.unknown()) };
 const record = z.string().refine(readRecordHeader);
-const Song = z.union([
-  item({ record, createdAt: time }, { editedAt: time, ...nestedItems }),
-  item({ isExercise: z.literal(true) }, { record: z.never(), ...nestedItems }),
-  Deleted,
-]);
+const Exercise = item({ isExercise: z.literal(true) }, { record: z.never(), ...nestedItems });
+const Song = item({ record, createdAt: time }, { editedAt: time, ...nestedItems })
+  .or(Exercise)
+  .or(Deleted);
 
 const Playlist = item(
   {
@@ -86,9 +86,10 @@ const Settings = dated(
  * Validates a book from a file or the server. Invalid items are dropped and counted as
  * `unreadable`. A song's settings and each of its takes count as items of their own, so that an
  * invalid one does not discard the chart.
+ * @param {Map<string, object>} [options.storedSongs] By id. An equal song needs no validation.
  * @returns {Promise<{book: import('./mergeItems.js').Book, unreadable: number}>}
  */
-export async function checkBook({ songs, playlists, settings }, signal) {
+export async function checkBook({ songs, playlists, settings }, { signal, storedSongs } = {}) {
   let unreadable = 0;
 
   function parseItem(schema, input) {
@@ -101,6 +102,8 @@ export async function checkBook({ songs, playlists, settings }, signal) {
     inputs.map((input) => parseItem(schema, input)).filter(Boolean);
 
   function parseSong(input) {
+    const storedSong = storedSongs?.get(input?.id);
+    if (storedSong && isSame(storedSong, input)) return storedSong;
     const song = parseItem(Song, input);
     if (song?.settings) song.settings = parseItem(SongSettings, song.settings);
     if (song?.takes) song.takes = parseItems(Take, song.takes);

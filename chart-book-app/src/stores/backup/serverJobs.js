@@ -32,7 +32,8 @@ export function createServerJobs(services, stores) {
     report('reading', 0.15);
     const { book, revision } = await backups.fetchBook(session, signal);
     report('comparing', 0.45);
-    return { ...(await checkBook(book, signal)), revision };
+    const storedSongs = stores.songs.getState().entries;
+    return { ...(await checkBook(book, { signal, storedSongs })), revision };
   }
 
   // The server keeps whichever whole item is newest, so the parts are merged here first. It refuses

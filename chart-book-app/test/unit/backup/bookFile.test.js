@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { EXERCISES } from '../../../src/music/chart/exercises.js';
 import { settingsFor } from '../../../src/music/chart/songSettings.js';
 import { readRecord } from '../../../src/music/formats/record.js';
+import { writeBookFile } from '../../../src/stores/backup/bookFile.js';
 import { openDevice } from '../../fakes/backupDevice.js';
 import { songArbitrary } from '../../fakes/songArbitrary.js';
 
@@ -50,6 +51,12 @@ test('any book comes back from its file, and a second restore changes nothing', 
     assert.deepEqual((await restore(fresh, text)).counts, { unreadable: 0 });
   });
   await fc.assert(property, { seed: 8, numRuns: 25 });
+});
+
+test('a book that spans several chunks is written as valid JSON', () => {
+  const songs = Array.from({ length: 250 }, (_, index) => ({ ...BLUES, id: `song-${index}` }));
+  const text = [...writeBookFile({ songs, playlists: [] })].join('');
+  assert.deepEqual(JSON.parse(text).songs, songs);
 });
 
 test('a file that is no whole book is refused by its cause, and changes nothing', async () => {
