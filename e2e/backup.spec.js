@@ -9,16 +9,9 @@ import { SAMPLE_BOOK, test } from './support/backupFixtures.js';
 import { seedBook } from './support/book.js';
 import { control, press, pressEach, shownText } from './support/controls.js';
 import { expect } from './support/fixtures.js';
+import { recordTake } from './support/takes.js';
 
 test.use({ permissions: ['microphone'] });
-
-async function recordTake(page, songId) {
-  await page.goto(`/song/${songId}`);
-  await press(page, 'Record');
-  await expect(page.getByText(/\b0:(0[3-9]|[1-5]\d)\b/)).toBeVisible({ timeout: 45000 });
-  await press(page, 'Stop recording');
-  await expect(shownText(page, 'Take 1 saved')).toBeVisible();
-}
 
 test('a backup restores the same songs, playlists, settings and takes on an empty profile', async ({
   page,
@@ -26,7 +19,8 @@ test('a backup restores the same songs, playlists, settings and takes on an empt
   credentials,
 }) => {
   const { songIds } = await seedBook(page, SAMPLE_BOOK);
-  await recordTake(page, songIds[0]);
+  await page.goto(`/song/${songIds[0]}`);
+  await recordTake(page);
   await page.goto('/backup');
   await pressEach(page, 'Sign in', 'Create an account');
   await submitCredentials(page, 'Create account', credentials);
