@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createPreviewSong } from '../music/band/stylePreview.js';
 import { hasChords } from '../music/chart/song.js';
 import { settingsFor } from '../music/chart/songSettings.js';
@@ -25,6 +26,14 @@ export function createPlayerStore(services, { notices, preferences }) {
   // The latest `{song, settings, key}`, and where a pause would go on from.
   let wanted, heardBar, resumeMeasure;
   let isPausedByPreview = false;
+  /** The last `{request, band}` that `preload` prepared. */
+  let preloaded = null;
+
+  function takePreloadedBand(request) {
+    const band = shallow(preloaded?.request, request) ? preloaded.band : undefined;
+    preloaded = null;
+    return band;
+  }
 
   return createStore((set, get) => {
     function silence() {
@@ -68,7 +77,8 @@ export function createPlayerStore(services, { notices, preferences }) {
         silence();
         wanted = { song, settings, key };
         heardBar = null;
-        begin({ ...wanted, seed }, startAt(fromMeasure, countIn));
+        const band = takePreloadedBand({ ...wanted, seed, fromMeasure, countIn });
+        begin({ ...wanted, seed }, { ...startAt(fromMeasure, countIn), band });
         seed = newSeed();
         set({ ...STOPPED, status: 'loading', ownerId });
       },
@@ -77,10 +87,13 @@ export function createPlayerStore(services, { notices, preferences }) {
         get().play({ ownerId: open.id, ...wantedOf(open), fromMeasure, countIn: countsIn() }),
 
       /** Gets ready to play `open`. If that fails, so will Play, which then says so. */
-      preload(open, fromMeasure, signal) {
+      async preload(open, fromMeasure, signal) {
         services.speaker.wake();
-        const start = startAt(fromMeasure, countsIn());
-        return warmUp(services, { ...wantedOf(open), seed }, start, signal).catch(() => {});
+        const course = { ...wantedOf(open), seed };
+        const countIn = countsIn();
+        const start = startAt(fromMeasure, countIn);
+        const band = await warmUp(services, course, start, signal).catch(() => null);
+        if (band) preloaded = { request: { ...course, fromMeasure, countIn }, band };
       },
 
       /** Follows a new `song`, `settings` or `key` without a stop. */

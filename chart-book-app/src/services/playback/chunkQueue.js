@@ -15,8 +15,6 @@ export function createChunkQueue(line) {
   let chunks = [];
 
   return {
-    framesLeft: () => (chunks.length ? chunks.at(-1).end - line.position() : 0),
-
     /** A replacement that comes late loses its beginning. False if it would lose most of itself. */
     write(wantedStart, whole) {
       const start = Math.max(wantedStart, line.replaceableFrom());

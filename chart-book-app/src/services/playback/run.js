@@ -2,7 +2,7 @@ import { soundsFor } from '../../music/band/styles.js';
 import { SAMPLE_RATE } from '../../music/sound/renderer.js';
 import { createBreather } from '../../utils/slices.js';
 import { createLiveBand, getBeatSeconds } from './liveBand.js';
-import { startStream } from './stream.js';
+import { SLICE_FRAMES, startStream } from './stream.js';
 
 // A beat is announced this early, since it takes the screen about a frame to show it.
 const DRAWING_SECONDS = 0.015;
@@ -11,16 +11,24 @@ const WARM_UP_FRAMES = 3 * SAMPLE_RATE;
 
 const loadSounds = (samples, settings) => samples.load(Object.values(soundsFor(settings)));
 
-/** Does the slow work of a run's first seconds ahead of time, so that Play sounds at once. */
+/** Resolves to a live band whose first seconds are composed and cached, for `startRun`. */
 export async function warmUp({ samples }, course, start, signal) {
   const breathe = createBreather(signal);
   const band = createLiveBand(await loadSounds(samples, course.settings), course, start);
   await breathe();
   await band.prepare(WARM_UP_FRAMES, breathe);
+  // The output is discarded. Rendering caches the sustained part of each note, and warms the JIT.
+  for (let frame = 0; frame < WARM_UP_FRAMES; frame += SLICE_FRAMES) {
+    band.read(frame, SLICE_FRAMES);
+    await breathe();
+  }
+  return band;
 }
 
 /**
- * Plays a Course from `start`, which is `{from, countIn}`, and follows what is heard.
+ * Plays a Course and follows what is heard.
+ * @param {{from: object, countIn?: boolean, band?: object}} start `band` is the result of `warmUp`
+ *   for the same course and start, if there is one.
  * @param {object} listeners
  * @param {(bar: object, beat: number) => void} [listeners.onBeat]
  * @param {(heard: {notes: object[], mixer: object, zeroAt: number}) => void} [listeners.onHeard]
@@ -86,7 +94,7 @@ export function startRun({ samples, speaker }, course, start, { onBeat, onHeard,
 
   speaker.wake();
   withSounds(course.settings, (renderer) => {
-    band = createLiveBand(renderer, course, start);
+    band = start.band ?? createLiveBand(renderer, course, start);
     stream = startStream(speaker, band, { onProgress: follow, onEnd: end });
   });
 

@@ -17,9 +17,9 @@ const CHUNK_FRAMES = SAMPLE_RATE;
 /** The frames rendered between two chances to yield the thread. */
 export const SLICE_FRAMES = 2048;
 const QUEUED_FRAMES = 8 * SAMPLE_RATE;
-// With less than this queued, the sound comes before the screen.
+// With fewer up-to-date frames queued than this, rendering does not yield to the UI.
 const LOW_FRAMES = 1.5 * SAMPLE_RATE;
-/** Changes within this interval, as from a slider, are rendered as one batch. */
+/** A change applies at once. Those in the next CHANGE_BATCH_MS, as from a slider, apply together. */
 export const CHANGE_BATCH_MS = 40;
 
 /**
@@ -62,7 +62,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
 
   /** Android stops timers in the background, so the speaker's next event also ends the wait. */
   function giveWay() {
-    if (!isOver && queue.framesLeft() < LOW_FRAMES) return;
+    if (!isOver && nextFrame - line.position() < LOW_FRAMES) return;
     return new Promise((resolve) => {
       endWait = resolve;
       breathe().then(resolve);
@@ -72,21 +72,31 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
   async function readChunk(start) {
     const cut = source.cutAfter?.(start + CHUNK_FRAMES) ?? start + CHUNK_FRAMES;
     await source.prepare?.(cut, giveWay);
-    const length = Math.min(cut, source.frameCount) - start;
-    const pcm = new Int16Array(length * 2);
-    for (let done = 0; done < length && !isOver; done += SLICE_FRAMES) {
-      pcm.set(await source.read(start + done, Math.min(SLICE_FRAMES, length - done)), done * 2);
+    const endFrame = Math.min(cut, source.frameCount);
+    const pcm = new Int16Array((endFrame - start) * 2);
+    let frame = start;
+    while (frame < endFrame && !isOver) {
+      // Slices end on multiples of SLICE_FRAMES, so the renderer mixes no block twice.
+      const frameCount = Math.min(SLICE_FRAMES - (frame % SLICE_FRAMES), endFrame - frame);
+      pcm.set(await source.read(frame, frameCount), (frame - start) * 2);
+      frame += frameCount;
       await giveWay();
     }
     return pcm;
   }
 
+  function applyChanges() {
+    nextFrame = line.replaceableFrom();
+    for (const change of changes.splice(0)) change(nextFrame);
+    batchTimer = setTimeout(() => {
+      batchTimer = null;
+      fill();
+    }, CHANGE_BATCH_MS);
+  }
+
   function needsChunk() {
     if (isOver) return false;
-    if (changes.length && !batchTimer) {
-      nextFrame = line.replaceableFrom();
-      for (const change of changes.splice(0)) change(nextFrame);
-    }
+    if (changes.length && !batchTimer) applyChanges();
     return nextFrame < Math.min(source.frameCount, line.position() + QUEUED_FRAMES);
   }
 
@@ -116,10 +126,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
     /** Calls `change(frame)` between two chunks, and reads the source again from that frame. */
     revise(change) {
       changes.push(change);
-      batchTimer ??= setTimeout(() => {
-        batchTimer = null;
-        fill();
-      }, CHANGE_BATCH_MS);
+      fill();
     },
   };
 }

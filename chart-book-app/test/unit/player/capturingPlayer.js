@@ -16,6 +16,10 @@ export const renderer = await loadRenderer(
   ['medium-swing', 'bossa-nova'].flatMap((styleId) => Object.values(soundsFor({ styleId })))
 );
 
+// The band gets a fixed seed. With a frozen clock the stream never yields, whatever the CPU's speed.
+Math.random = () => 0.25;
+Date.now = () => 0;
+
 // A playing store has a pending timer, which would keep the process alive.
 const activePlayers = [];
 afterEach(() => {

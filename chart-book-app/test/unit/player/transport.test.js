@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { styleById } from '../../../src/music/band/styles.js';
+import { settingsFor } from '../../../src/music/chart/songSettings.js';
 import {
   DEFAULT_PRACTICE,
   SONG,
@@ -10,6 +11,7 @@ import {
 } from './capturingPlayer.js';
 
 const BOSSA_NOVA = styleById('bossa-nova');
+const OPEN_SONG = { id: 'song', song: SONG, settings: settingsFor(SONG), soundingKey: 'C' };
 const MINUS_60_DBFS = 33;
 
 const measurePeak = (pcm) => pcm.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
@@ -25,6 +27,23 @@ test('the last chord decays below -60 dBFS before the stream ends', async () => 
   const player = await playForSeconds(16, { repeats: 1 });
   assert.ok(measurePeak(player.getOutput()) > 5000);
   assert.ok(measurePeak(player.getOutput().subarray(-2000)) < MINUS_60_DBFS);
+});
+
+test('a preloaded song plays from its first bar without a glitch', async () => {
+  const player = createCapturingPlayer();
+  await player.getState().preload(OPEN_SONG);
+  player.getState().playOpen(OPEN_SONG);
+  await player.advanceSeconds(4.5);
+  assert.deepEqual(player.getBarValues('measure'), [0, 1, 2, 3, 4]);
+  assert.equal(player.findFirstGlitch(), -1);
+});
+
+test('a preload for another key is not reused', async () => {
+  const player = createCapturingPlayer();
+  await player.getState().preload(OPEN_SONG);
+  player.getState().playOpen({ ...OPEN_SONG, soundingKey: 'D' });
+  await player.advanceSeconds(0.5);
+  assert.equal(player.getState().bar.key, 'D');
 });
 
 test('the wake lock is held only during playback', async () => {
