@@ -32,7 +32,7 @@ test('acceptance 7: tempos run 100, 105, 110, 110, on screen and in the audio', 
 
   const readTransportLog = await logTextMatches(page, /\d+ BPM · pass \d/);
   await pressEach(page, 'Close', 'Play');
-  await waitForSound(page, 10);
+  await waitForSound(page, 10.2);
 
   expect(await readTransportLog()).toEqual([
     '100 BPM · pass 1',

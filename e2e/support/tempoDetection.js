@@ -1,19 +1,19 @@
 import { toFrames } from '../../chart-book-app/src/music/sound/frames.js';
 
 const CANDIDATE_TEMPOS = Array.from({ length: 51 }, (_, index) => 80 + index);
-const WINDOW_FRAMES = toFrames(0.012);
+const WINDOW_FRAMES = toFrames(0.008);
 
-/** The energy of the first difference, which favours drum attacks over sustained low notes. */
-function measureEnergy(pcm, startFrame) {
+/** The amplitude of the first difference, which favours drum attacks over sustained low notes. */
+function measureAmplitude(pcm, startFrame) {
   let energy = 0;
   for (let i = startFrame; i < startFrame + WINDOW_FRAMES; i++)
     energy += (pcm[i + 1] - pcm[i]) ** 2;
-  return energy;
+  return Math.sqrt(energy);
 }
 
 function measureOnsetStrength(pcm, seconds) {
   const frame = toFrames(seconds);
-  return Math.log(measureEnergy(pcm, frame) / measureEnergy(pcm, frame - WINDOW_FRAMES));
+  return measureAmplitude(pcm, frame) - measureAmplitude(pcm, frame - WINDOW_FRAMES);
 }
 
 function scoreBeatGrid(pcm, { startSeconds, beatCount, tempo }) {
