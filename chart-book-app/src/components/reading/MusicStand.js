@@ -27,6 +27,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
   const { player } = useStores();
   const { isWide, isShort } = useScreenShape();
   const [sheet, setSheet] = useState(null);
+  const [isPlayerExpanded, setPlayerExpanded] = useState(false);
   const chart = useRef(null);
   const keys = useLiveKeys(open);
   const choice = useBarChoice(open);
@@ -49,6 +50,9 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
 
   const closeSheet = () => setSheet(null);
   const hasRoomInHeader = isWide || isShort;
+  // A phone has no space for the chart, the player's controls and the strip together.
+  const isTablet = isWide && !isShort;
+  const showsStudyStrip = !isOnStage && (isTablet || !isPlayerExpanded);
   // On stage a stray touch must not move the band or start a loop.
   const touches = !isOnStage && {
     onLoop: setLoop,
@@ -75,6 +79,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
         open={open}
         fromMeasure={fromMeasure}
         isHidden={isOnStage}
+        onExpandedChange={setPlayerExpanded}
         toolbar={
           <ChartTools
             open={open}
@@ -98,7 +103,7 @@ export default function MusicStand({ open, setList, isOnStage, onStageChange }) 
               {...touches}
             />
           </SongSwipe>
-          {!isOnStage && (
+          {showsStudyStrip && (
             <StudyStrip open={open} displayKey={keys.displayKey} selectedMeasure={fromMeasure} />
           )}
         </View>
