@@ -26,8 +26,14 @@ export default function ChartPreviewSheet({ candidateId, onClose }) {
   const candidate = useImporting((state) => state.candidates.find(({ id }) => id === candidateId));
   const duplicate = useImporting((state) => state.duplicates.get(candidateId));
   const [showsStored, setShowsStored] = useState(false);
-  const { record, chosenKey } = showsStored ? { record: duplicate.storedRecord } : candidate;
-  const song = useMemo(() => readRecord(record).song, [record]);
+  const incomingSong = useMemo(() => readRecord(candidate.record).song, [candidate]);
+  // Undefined also for a stored record that cannot be parsed.
+  const storedSong = useMemo(
+    () => (duplicate?.isSameChart === false ? readRecord(duplicate.storedRecord).song : undefined),
+    [duplicate]
+  );
+  const song = showsStored ? storedSong : incomingSong;
+  const chosenKey = showsStored ? undefined : candidate.chosenKey;
 
   return (
     <Sheet
@@ -36,7 +42,7 @@ export default function ChartPreviewSheet({ candidateId, onClose }) {
       subtitle={describeSong(song, chosenKey, t)}
       onClose={onClose}
     >
-      {duplicate?.isSameChart === false && (
+      {storedSong && (
         <ChipGroup
           label={t('importing.chart.version')}
           options={[

@@ -32,7 +32,10 @@ function addMeasure(reading, stretch, simile) {
   }
   const chords = slots.length > 0 ? placeOnBeats(slots, stretch.width, reading.timeSig) : [];
   const measure = reading.next ? Object.assign({ chords }, reading.next) : { chords };
-  if (simile) measure.simile = simile;
+  if (simile) {
+    measure.simile = simile;
+    reading.mayHaveUnsettledSimile ||= simile !== 'bar' || chords.length > 0;
+  }
   if (measures.length === 0) reading.openingTimeSig = reading.timeSig;
   else if (reading.timeSig !== reading.lastTimeSig) measure.timeSig = reading.timeSig;
   reading.lastTimeSig = reading.timeSig;
@@ -87,11 +90,12 @@ export function readForumBars(chart) {
     lastTimeSig: '4/4',
     timeSig: '4/4',
     isInPair: false,
+    mayHaveUnsettledSimile: false,
   };
   readStretches(chart, (stretch) => addStretch(reading, stretch));
   if (reading.next) keepTrailingText(reading);
   const bars = { timeSig: reading.openingTimeSig, measures: reading.measures };
   if (chart.includes('<')) moveJumpsToClosingLines(bars.measures);
-  if (/[xr]/.test(chart)) settleSimiles(bars);
+  if (reading.mayHaveUnsettledSimile) settleSimiles(bars);
   return bars;
 }

@@ -1,4 +1,5 @@
 import { meterOf } from '../chart/meter.js';
+import { internSingleChord } from './internChords.js';
 
 // A cell of a forum chart is not a beat: a chord starts at its proportional place in its own bar,
 // rounded to a step of the meter. A step is one beat, but for these.
@@ -70,7 +71,7 @@ const isChordCell = (slot) => Boolean(slot.root) || !(slot.isEmptyCell || slot.i
 export function placeOnBeats(slots, width, timeSig) {
   if (slots.length === 1 && isChordCell(slots[0])) {
     slots[0].beat = 1;
-    return slots;
+    return internSingleChord(slots);
   }
   if (slots.every(isChordCell)) {
     convertCellsToBeats(slots, width, timeSig);

@@ -3,27 +3,35 @@ import { QUALITIES, readQuality } from '../theory/qualities.js';
 /** `W` is an invisible root: the previous chord continues, possibly over a new bass note. */
 const INVISIBLE_ROOT = 'W';
 
-/** A trie indexed by character code. A node that completes one of the tokens has its `value`. */
+const ALPHABET_SIZE = 256;
+// A transition is stored in one byte.
+const MAX_NODE_COUNT = 256;
+
+/** A trie as a table of transitions by node and character code, and the value of each node. */
 function buildTrie(valuesByToken) {
-  const root = { value: '', children: [] };
+  const transitions = new Uint8Array(MAX_NODE_COUNT * ALPHABET_SIZE);
+  const values = [''];
   for (const [token, value] of valuesByToken) {
-    let node = root;
+    let node = 0;
     for (const character of token) {
-      node = node.children[character.charCodeAt(0)] ??= { value: '', children: [] };
+      const transitionIndex = node * ALPHABET_SIZE + character.charCodeAt(0);
+      transitions[transitionIndex] ||= values.push('') - 1;
+      node = transitions[transitionIndex];
     }
-    node.value = value;
+    values[node] = value;
   }
-  return root;
+  return { transitions, values };
 }
 
 /** The value of the longest token at `startIndex`, or `''`. Unlike a regex, it allocates nothing. */
-function matchLongestToken(trie, text, startIndex) {
+function matchLongestToken({ transitions, values }, text, startIndex) {
   let value = '';
-  let node = trie;
+  let node = 0;
   for (let index = startIndex; index < text.length; index++) {
-    node = node.children[text.charCodeAt(index)];
-    if (!node) break;
-    value = node.value || value;
+    const code = text.charCodeAt(index);
+    node = code < ALPHABET_SIZE ? transitions[node * ALPHABET_SIZE + code] : 0;
+    if (node === 0) break;
+    value = values[node] || value;
   }
   return value;
 }

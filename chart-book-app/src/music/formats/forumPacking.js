@@ -9,6 +9,7 @@ export const SUBSTITUTIONS = [
 ];
 
 const BLOCK = 50;
+const MAX_ARGUMENT_COUNT = 4096;
 const SHORTEST_SCRAMBLED_REST = 52;
 
 const SOURCES = Array.from({ length: BLOCK }, (_, place) => {
@@ -16,29 +17,59 @@ const SOURCES = Array.from({ length: BLOCK }, (_, place) => {
   return fromEdge < 5 || (fromEdge >= 10 && fromEdge < 24) ? BLOCK - 1 - place : place;
 });
 
-/** Its own inverse. */
-function scramble(text) {
-  const codes = [...SOURCES];
-  let scrambled = '';
-  let start = 0;
-  for (; text.length - start >= SHORTEST_SCRAMBLED_REST; start += BLOCK) {
-    for (let place = 0; place < BLOCK; place++)
-      codes[place] = text.charCodeAt(start + SOURCES[place]);
-    scrambled += String.fromCharCode.apply(null, codes);
+/** The character codes of `text` from `startIndex` on, scrambled. Scrambling is its own inverse. */
+function getScrambledCodes(text, startIndex) {
+  const codes = new Array(text.length - startIndex);
+  let index = 0;
+  for (; codes.length - index >= SHORTEST_SCRAMBLED_REST; index += BLOCK) {
+    for (let offset = 0; offset < BLOCK; offset++) {
+      codes[index + offset] = text.charCodeAt(startIndex + index + SOURCES[offset]);
+    }
   }
-  return scrambled + text.slice(start);
+  for (; index < codes.length; index++) codes[index] = text.charCodeAt(startIndex + index);
+  return codes;
 }
 
-export const packChart = (chart) =>
-  PACKED_MARKER +
-  scramble(SUBSTITUTIONS.reduce((text, [packed, plain]) => text.replaceAll(plain, packed), chart));
+/** Overwrites each occurrence of `pattern` with `replacement`, which has the same length. */
+function replaceCodesInPlace(codes, pattern, replacement) {
+  const firstCode = pattern.charCodeAt(0);
+  for (let index = 0; index <= codes.length - pattern.length; index++) {
+    if (codes[index] !== firstCode) continue;
+    let matchLength = 1;
+    while (
+      matchLength < pattern.length &&
+      codes[index + matchLength] === pattern.charCodeAt(matchLength)
+    ) {
+      matchLength++;
+    }
+    if (matchLength < pattern.length) continue;
+    for (let offset = 0; offset < matchLength; offset++) {
+      codes[index + offset] = replacement.charCodeAt(offset);
+    }
+  }
+}
+
+function convertCodesToString(codes) {
+  if (codes.length <= MAX_ARGUMENT_COUNT) return String.fromCharCode.apply(null, codes);
+  let text = '';
+  for (let start = 0; start < codes.length; start += MAX_ARGUMENT_COUNT) {
+    text += convertCodesToString(codes.slice(start, start + MAX_ARGUMENT_COUNT));
+  }
+  return text;
+}
+
+export function packChart(chart) {
+  const substituted = SUBSTITUTIONS.reduce(
+    (text, [packed, plain]) => text.replaceAll(plain, packed),
+    chart
+  );
+  return PACKED_MARKER + convertCodesToString(getScrambledCodes(substituted, 0));
+}
 
 /** A field with no marker was never packed. */
 export function unpackChart(field) {
   if (!field.startsWith(PACKED_MARKER)) return field;
-  // `join` returns a flat string, where `replaceAll` allocates two string nodes for each match.
-  return SUBSTITUTIONS.reduce(
-    (text, [packed, plain]) => text.split(packed).join(plain),
-    scramble(field.slice(PACKED_MARKER.length))
-  );
+  const codes = getScrambledCodes(field, PACKED_MARKER.length);
+  for (const [packed, plain] of SUBSTITUTIONS) replaceCodesInPlace(codes, packed, plain);
+  return convertCodesToString(codes);
 }

@@ -105,7 +105,8 @@ const CLOSING_TAG = /\[\/(?:url|code|quote|html)\]|<\/(?:a|p|div|span|li|td|pre|
 const CLOSERS = { '(': ')', '<': '>', '[': ']', '=': ']', "'": "'", '“': '”', '`': '`' };
 
 function withoutCloser(link, opener) {
-  const end = opener in CLOSERS ? link.lastIndexOf(CLOSERS[opener]) : -1;
+  if (!(opener in CLOSERS)) return link;
+  const end = link.lastIndexOf(CLOSERS[opener]);
   return /[=%|]/.test(link.slice(end + 1)) ? link : upTo(link, end);
 }
 

@@ -45,24 +45,26 @@ const CLOSING_LINES = { double: ']', final: 'Z' };
 
 function barWords(measure, meter) {
   const { sectionLabel, timeSig, ending, simile, repeatCount, text, textAbove } = measure;
-  return [
-    sectionLabel && `*${/^[A-Za-z]$/.test(sectionLabel) ? sectionLabel : quote(sectionLabel)}`,
-    timeSig && meterToken(timeSig),
-    ending !== undefined && `N${ending}`,
-    measure.segno && 'Segno',
-    measure.coda && 'Coda',
-    SIMILE_WORDS[simile],
-    chordWords(measure.chords, meter).join(' ') || (!simile && '.'),
-    textAbove !== undefined && `^${quote(textAbove)}`,
-    text !== undefined && quote(text),
-    repeatCount !== undefined && `${repeatCount}x`,
-    measure.end && 'END',
-    measure.fine && 'Fine',
-    measure.jump && jumpWords(measure.jump),
-    (measure.repeatEnd ? '}' : '') + (CLOSING_LINES[measure.closingLine] ?? ''),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const words = [];
+  if (sectionLabel)
+    words.push(`*${/^[A-Za-z]$/.test(sectionLabel) ? sectionLabel : quote(sectionLabel)}`);
+  if (timeSig) words.push(meterToken(timeSig));
+  if (ending !== undefined) words.push(`N${ending}`);
+  if (measure.segno) words.push('Segno');
+  if (measure.coda) words.push('Coda');
+  if (simile) words.push(SIMILE_WORDS[simile]);
+  if (measure.chords.length > 0) words.push(...chordWords(measure.chords, meter));
+  else if (!simile) words.push('.');
+  if (textAbove !== undefined) words.push(`^${quote(textAbove)}`);
+  if (text !== undefined) words.push(quote(text));
+  if (repeatCount !== undefined) words.push(`${repeatCount}x`);
+  if (measure.end) words.push('END');
+  if (measure.fine) words.push('Fine');
+  if (measure.jump) words.push(jumpWords(measure.jump));
+  const { repeatEnd, closingLine } = measure;
+  if (repeatEnd || closingLine)
+    words.push((repeatEnd ? '}' : '') + (CLOSING_LINES[closingLine] ?? ''));
+  return words.join(' ');
 }
 
 /** A song's measures as the rows of a record: four to a row, with each section on a new one. */

@@ -14,6 +14,7 @@ function getPinnedKeys(operations, entries) {
   const pinnedKeys = {};
   for (const { songId, candidate } of operations.filter(({ type }) => type === 'skip')) {
     const entry = entries.get(songId);
+    if (!candidate.chosenKey && !entry.settings?.chosenKey) continue;
     const senderKey = candidate.chosenKey ?? candidate.row.key;
     // A key chosen for a different chart is meaningless here: authors often leave the key at C.
     const hasSameWrittenKey = getSongRow(entry)?.key === candidate.row.key;
@@ -26,11 +27,11 @@ function getPinnedKeys(operations, entries) {
 
 function hasSameSongsAndKeys(first, second, entries) {
   const getKey = (playlist, id) => getSoundingKey(entries.get(id), playlist.pinnedKeys[id]);
+  const hasSameKey = (id) =>
+    first.pinnedKeys[id] === second.pinnedKeys[id] || getKey(first, id) === getKey(second, id);
   return (
     first.songIds.length === second.songIds.length &&
-    first.songIds.every(
-      (id, index) => id === second.songIds[index] && getKey(first, id) === getKey(second, id)
-    )
+    first.songIds.every((id, index) => id === second.songIds[index] && hasSameKey(id))
   );
 }
 
