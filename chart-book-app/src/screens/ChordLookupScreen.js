@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../components/common/Banner.js';
@@ -20,8 +20,6 @@ export default function ChordLookupScreen() {
   const [typed, setTyped] = useState('');
   const symbol = typed.trim();
   const chord = useMemo(() => (symbol ? readChord(symbol) : picked), [symbol, picked]);
-  // Drawing a score of diagrams gives way to the next key or tap.
-  const answered = useDeferredValue(chord);
 
   function handlePick(choice) {
     setTyped('');
@@ -41,7 +39,7 @@ export default function ChordLookupScreen() {
     </>
   );
   const answer = chord ? (
-    answered && <ChordAnswer chord={answered} />
+    <ChordAnswer chord={chord} />
   ) : (
     <Banner isFailure message={t('learn.lookup.unreadable', { symbol })} />
   );

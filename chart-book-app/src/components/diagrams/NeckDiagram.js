@@ -25,7 +25,7 @@ export default function NeckDiagram({ marks, tuning, width }) {
   const yOf = (string) => bottom - (string + 0.5) * stringGap;
   const wire = (fret) => `M${xAt(fret + 1)} ${yOf(0)}V${yOf(tuning.length - 1)}`;
   const stringLine = (_, string) => `M${xAt(1)} ${yOf(string)}H${xAt(frets.length)}`;
-  const placesOf = ({ pitch }) =>
+  const findPositions = ({ pitch }) =>
     tuning.flatMap((open, string) =>
       frets
         .filter((fret) => mod12(open + fret - pitch) === 0)
@@ -36,14 +36,20 @@ export default function NeckDiagram({ marks, tuning, width }) {
     <Svg width={width} height={bottom + NUMBERS_HEIGHT}>
       <Path d={[...frets.map(wire), ...tuning.map(stringLine)].join('')} stroke={colors.hintText} />
       <Path d={wire(0)} stroke={colors.text} strokeWidth={3} />
-      {marks.flatMap((mark) => {
+      {marks.flatMap((mark, markIndex) => {
         const { label, color, hasDot } = mark;
-        const [ground, ink] = hasDot ? [color, colors.page] : [colors.page, colors.text];
-        const places = placesOf(mark);
+        const [fill, labelColor] = hasDot ? [color, colors.page] : [colors.page, colors.text];
+        const positions = findPositions(mark);
+        // Keyed by index, so that another scale updates these elements instead of remounting them.
         return [
-          <Path key={label} d={dotsPath(places, radius)} fill={ground} stroke={color} />,
-          ...places.map((place, at) => (
-            <DiagramLabel key={label + at} {...place} size={radius * 1.05} color={ink}>
+          <Path key={markIndex} d={dotsPath(positions, radius)} fill={fill} stroke={color} />,
+          ...positions.map((position, index) => (
+            <DiagramLabel
+              key={`${markIndex}.${index}`}
+              {...position}
+              size={radius * 1.05}
+              color={labelColor}
+            >
               {label}
             </DiagramLabel>
           )),

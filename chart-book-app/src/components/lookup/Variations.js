@@ -34,7 +34,7 @@ export default function Variations({ chord, instrument }) {
   return (
     <LookupSection title={name} aside={asideFor(chord, instrument, shapes, t)}>
       <View style={styles.row}>
-        <CardShelf key={chordText(chord)} label={t('learn.lookup.variations', { name })}>
+        <CardShelf resetKey={chordText(chord)} label={t('learn.lookup.variations', { name })}>
           {shapes.slice(0, isLocked ? 1 : undefined).map((shape, index) => (
             <ShapeCard
               key={index}
