@@ -65,7 +65,8 @@ function mixLayers(synth, { layers, seconds }) {
 
 function cutStroke(synth, name, recipe) {
   const sound = shape(mixLayers(synth, recipe), recipe);
-  return { name, ...toClip(sound, attackLevel(sound, STROKE_ATTACK_SECONDS), recipe) };
+  const level = attackLevel(sound, STROKE_ATTACK_SECONDS) / 10 ** ((recipe.gainDb ?? 0) / 20);
+  return { name, ...toClip(sound, level, recipe) };
 }
 
 /** @returns {import('../../src/music/formats/bankFile.js').Clip[]} */

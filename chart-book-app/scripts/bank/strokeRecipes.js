@@ -5,6 +5,7 @@ import { RATE } from './signal.js';
  * @typedef {object} Stroke An unpitched sound, mixed from notes of the sound font.
  * @property {object[]} layers Notes, each with a `gain` and `delay`, and shaped like the whole.
  * @property {number} seconds
+ * @property {number} [gainDb] Its level relative to the loudness that all clips share.
  * @property {number[][]} [filters]
  * @property {number} [skip] Seconds dropped from the start.
  * @property {number} [soften] Seconds over which the attack is faded in.
@@ -59,7 +60,7 @@ const toms = (kit, details) => ({
 });
 
 const BEATER = [highPass(40), bell(2500, 4)];
-const JAZZ_KICK = hit(JAZZ, 36, 0.45, { filters: [highPass(45)] });
+const JAZZ_KICK = hit(JAZZ, 36, 0.45, { gainDb: -2, filters: [highPass(45)] });
 const BRUSHED = { soften: 0.006 };
 
 const STROKES = {

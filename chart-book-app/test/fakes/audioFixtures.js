@@ -8,6 +8,7 @@ import { plainSong } from './songs.js';
 
 export const EIGHT_BARS = 'F^7|D-7|G-7|C7|A-7 D7|G-7 C7|F6 Bb7|F6';
 const BRIDGE_BARS = 'C-7|F7|Bb^7|Bb-6|A-7|Abo7|G-7|C7b9';
+export const ABA_BARS = [EIGHT_BARS, BRIDGE_BARS, EIGHT_BARS].join('|');
 const AABA_BARS = [EIGHT_BARS, EIGHT_BARS, BRIDGE_BARS, EIGHT_BARS].join('|');
 
 const ROLE_BY_FAMILY = { keys: 'comp', guitar: 'comp', bass: 'bass', kit: 'drums' };
@@ -30,9 +31,6 @@ export const createDrumNote = (drumName, overrides) =>
   createNote('studio-kit', DRUM_KEYS[drumName], overrides);
 
 export const FULL_VOLUME_MIXER = Object.fromEntries(ROLES.map((role) => [role, { volume: 100 }]));
-
-export const createSoloMixer = (soloRole) =>
-  Object.fromEntries(ROLES.map((role) => [role, { muted: role !== soloRole }]));
 
 /** A song in F, in the style's own meter and tempo, and the options for `perform`. */
 export function createPerformance(styleId, { bars = AABA_BARS, repeats = 1, ...settings } = {}) {
