@@ -2,7 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import IncomingCharts from '../components/importing/IncomingCharts.js';
 import { colors } from '../constants/look.js';
 import { useServices } from '../stores/hooks.js';
@@ -18,6 +18,10 @@ import PlaylistScreen from './PlaylistScreen.js';
 import RecordingsScreen from './RecordingsScreen.js';
 
 const Stack = createStackNavigator();
+
+// A browser detaches a screen with `display: none`. A FlashList inside it then measures every row
+// at zero height, renders all of them and loses its scroll position.
+const DETACHES_INACTIVE_SCREENS = Platform.OS !== 'web';
 
 // Each screen above the tabs, and its path in a browser's address bar.
 const SCREENS = [
@@ -75,7 +79,10 @@ export default function ScreenStack() {
       documentTitle={{ formatter: titleOf }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Navigator
+        detachInactiveScreens={DETACHES_INACTIVE_SCREENS}
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
         {SCREENS.map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen} />
