@@ -83,6 +83,15 @@ const isPassingNote = (note, notes, pulseSeconds) =>
       time < note.time + 1.1 * pulseSeconds
   );
 
+/** A slash chord's bass note never clashes, nor does a sharp ninth on an altered dominant. */
+function listClashingTones({ root, bass = root }, tones) {
+  const allowedTones = [...tones, mod12(pitchClass(bass) - pitchClass(root))];
+  if (tones.includes(10) && tones.includes(8)) allowedTones.push(3);
+  return CLASHES.filter(
+    ([written, clashing]) => tones.includes(written) && !allowedTones.includes(clashing)
+  ).map(([, clashing]) => clashing);
+}
+
 function findChordFault(window, notes) {
   const { chord, pulseSeconds, earliestStart, latestStart, earliestEnd, latestEnd } = window;
   if (chord.isRest) {
@@ -103,9 +112,7 @@ function findChordFault(window, notes) {
   const isStated = tones.filter((tone) => statedTones.has(tone)).length >= 2;
   if (window.isChange && !isStated) return 'not stated by the chord parts';
 
-  const clashingTones = CLASHES.filter(
-    ([written, clashing]) => tones.includes(written) && !tones.includes(clashing)
-  ).map(([, clashing]) => clashing);
+  const clashingTones = listClashingTones(chord, tones);
   const clash = notes.find(
     (note) =>
       isChordRole(note) &&

@@ -99,7 +99,7 @@ export const CHORD_STROKES = {
   U: { ...UPSTROKE, accent: 1.04 },
   k: { select: selectNone, selectFretted: selectTopTwo, accent: 0.8, weight: 0, touch: 'dead' },
   l: { select: selectLowThree, accent: 0.88, weight: 0.5 },
-  t: { select: selectTopTwo, accent: 0.84, weight: 0.5 },
+  t: { select: selectTopTwo, accent: 0.84, weight: 0.25 },
   o: OCTAVES,
   O: { ...OCTAVES, weight: 0 },
   q: { ...OCTAVES, select: selectSecondVoiceOctaves },
