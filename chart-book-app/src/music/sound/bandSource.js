@@ -15,8 +15,8 @@ export function bandSource(renderer, song, options) {
     frameCount: toFrames(performanceSeconds(song, options) + RING_SECONDS),
     read(startFrame, frameCount) {
       const earliest = startFrame / SAMPLE_RATE - RING_SECONDS;
-      notes = notes.filter(({ time, duration }) => time + duration > earliest);
       for (; !bar.done && toFrames(bar.value.time) < startFrame + frameCount; bar = bars.next()) {
+        notes = notes.filter(({ time, duration }) => time + duration > earliest);
         notes.push(...bar.value.notes);
       }
       return renderer.render(notes, startFrame, frameCount, options.mixer);

@@ -2,6 +2,7 @@ import { createBusMixer } from './busMixer.js';
 import { BLOCK_FRAMES, toFrames } from './frames.js';
 import { createStereoMixer } from './mixdown.js';
 import { REVERB_FRAMES, createReverb } from './reverb.js';
+import { createVoicePlanner } from './voicePlanner.js';
 import { soundAlike, voicesBetween } from './voices.js';
 import { createWaveCache } from './waveCache.js';
 
@@ -17,10 +18,20 @@ const PREPARED_FRAMES = toFrames(0.25);
 
 const blockStart = (frame) => Math.floor(frame / BLOCK_FRAMES) * BLOCK_FRAMES;
 
+/** In place, so that mixing a block allocates nothing. */
+function removeEndedVoices(voices, frame) {
+  for (let index = voices.length - 1; index >= 0; index--) {
+    if (voices[index].end > frame) continue;
+    voices[index] = voices[voices.length - 1];
+    voices.pop();
+  }
+}
+
 /** Turns notes into 16-bit stereo, with the clips that `bank` holds at the time. */
 export function createRenderer(bank) {
   const cache = createWaveCache();
   const sources = { bank, cache };
+  const planVoices = createVoicePlanner(sources);
   const { buses, sumVoices } = createBusMixer();
   const reverb = createReverb();
   const mixToStereo = createStereoMixer(buses, reverb);
@@ -28,16 +39,17 @@ export function createRenderer(bank) {
 
   /** Whether the reverb's state already matches `voices` up to `block`, as for consecutive spans. */
   const isReverbPrimed = (voices, block) =>
-    last?.block === block && soundAlike(last.voices, voices, block - REVERB_FRAMES, block);
+    last?.block === block &&
+    (last.voices === voices || soundAlike(last.voices, voices, block - REVERB_FRAMES, block));
 
   function mixBlocks(voices, from, to) {
     const output = new Int32Array(to - from);
-    let sounding = [];
+    const sounding = [];
     let next = 0;
     for (let block = from; block < to; block += BLOCK_FRAMES) {
       const blockEnd = block + BLOCK_FRAMES;
       while (next < voices.length && voices[next].start < blockEnd) sounding.push(voices[next++]);
-      sounding = sounding.filter(({ end }) => end > block);
+      removeEndedVoices(sounding, block);
       for (const { wave, start, end } of sounding) {
         const needed = Math.min(end, blockEnd) - start;
         if (wave.filled < needed) cache.fill(wave, needed, end - start);
@@ -59,7 +71,7 @@ export function createRenderer(bank) {
       const endFrame = startFrame + frameCount;
       const from = blockStart(startFrame);
       const to = blockStart(endFrame + BLOCK_FRAMES - 1);
-      const voices = voicesBetween(notes, from - REVERB_FRAMES, to, mixer, sources);
+      const voices = planVoices(notes, from - REVERB_FRAMES, to, mixer);
       if (!isReverbPrimed(voices, from)) {
         reverb.reset();
         const firstSound = blockStart(Math.min(from, voices[0]?.start ?? from));

@@ -130,6 +130,26 @@ test('a span does not depend on the mixer of the previous call', async () => {
   assertSamplesEqual(renderer.render(PIANO_CHORD, 8192, 4096), expected);
 });
 
+test('a note added to the same array is rendered by the next call', () => {
+  const notes = [];
+  renderer.render(notes, 0, 4096);
+
+  notes.push(BASS_NOTE);
+
+  assertAbove(measurePeakDb(renderer.render(notes, 0, 4096)), -30);
+});
+
+test('cache eviction does not change the output', () => {
+  const expected = renderer.render(PIANO_CHORD, 0, SAMPLE_RATE);
+  const cacheFillingNotes = Array.from({ length: 40 }, (_, index) =>
+    createNote('organ', 40 + index, { duration: 4 })
+  );
+
+  renderer.render(cacheFillingNotes, 0, toFrames(4));
+
+  assertSamplesEqual(renderer.render(PIANO_CHORD, 0, SAMPLE_RATE), expected);
+});
+
 test('preparing notes does not change the output', async () => {
   const preparedRenderer = await loadRenderer(['grand-piano']);
   for (const note of PIANO_CHORD) preparedRenderer.prepare(note);
