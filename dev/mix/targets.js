@@ -1,5 +1,5 @@
 /** The integrated loudness of every style at the default volumes. */
-const MIX_LUFS = -17;
+const MIX_LUFS = -16.5;
 
 // Each balance gives a role's loudness in LU relative to the bass.
 const JAZZ = { comp: -1, drums: -6 };

@@ -1,7 +1,7 @@
 // Usage: node dev/sweeps/audioFiles.js
 // Exports a blues chorus in every style as WAV and M4A, and checks both files with ffmpeg: decoder
 // warnings, length, signal-to-noise ratio, bit rate, loudness and true peak.
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -22,7 +22,9 @@ import { BLUES_IN_F } from '../../chart-book-app/test/fakes/songs.js';
 /** The inclusive range of each measurement. */
 const EXPECTED_RANGES = {
   warningCount: [0, 0],
-  lengthErrorFrames: [0, 0],
+  durationErrorFrames: [0, 0],
+  // ffmpeg 5 outputs the last packet whole, including the silence that pads it.
+  paddingFrames: [0, 1023],
   snrDb: [18, Infinity],
   kilobitsPerSecond: [182, 202],
   lufs: [-20, -12],
@@ -47,6 +49,11 @@ function decodeWithFfmpeg(path) {
   };
 }
 
+function probeFrameCount(path) {
+  const args = ['-v', 'error', '-show_entries', 'stream=duration_ts', '-of', 'csv=p=0', path];
+  return Number(execFileSync('ffprobe', args));
+}
+
 function meterWithFfmpeg(path) {
   const { log } = runFfmpeg(['-i', path, '-af', 'ebur128=peak=true', '-f', 'null', '-']);
   const [, lufs, truePeakDb] = log.match(/Summary:.*?I:\s+(\S+) LUFS.*Peak:\s+(\S+) dBFS/s);
@@ -63,7 +70,8 @@ async function measureExports(pcm, directory) {
   const { lufs, truePeakDb } = meterWithFfmpeg(wavPath);
   return {
     warningCount: decoded.warnings.length,
-    lengthErrorFrames: (decoded.pcm.length - pcm.length) / 2,
+    durationErrorFrames: probeFrameCount(m4aPath) - source.frameCount,
+    paddingFrames: (decoded.pcm.length - pcm.length) / 2,
     snrDb: measureSnrDb(pcm, decoded.pcm),
     kilobitsPerSecond: (8 * statSync(m4aPath).size * SAMPLE_RATE) / source.frameCount / 1000,
     lufs,

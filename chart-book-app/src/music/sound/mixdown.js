@@ -1,7 +1,7 @@
 import { BLOCK_FRAMES, GAIN_BITS } from './frames.js';
 
-/** The soft clipper is linear up to -5 dBFS and approaches -1.5 dBFS. */
-const CLIP_KNEE = 18400;
+/** The soft clipper is linear up to -4 dBFS and approaches -1.5 dBFS. */
+const CLIP_KNEE = 20600;
 const CLIP_RANGE = 27500 - CLIP_KNEE;
 
 function applySoftClip(sample) {
