@@ -16,12 +16,24 @@ const HEIGHT_KEPT_CLEAR = 330;
  * The band's controls around a chart, which is `children`. They open below it on an upright screen
  * and beside it on one that lies on its side. While `isHidden`, the band plays on unseen.
  */
-export default function PlayerPanel({ open, fromMeasure, toolbar, isHidden, children }) {
+export default function PlayerPanel({
+  open,
+  fromMeasure,
+  toolbar,
+  isHidden,
+  onExpandedChange,
+  children,
+}) {
   const { width, height, isWide, isShort } = useScreenShape();
   const { bottom } = useSafeAreaInsets();
   const [isExpanded, setExpanded] = useState(false);
   useLiveSettings(open);
   useStopOnLeave(open.id);
+
+  function handleToggle() {
+    setExpanded(!isExpanded);
+    onExpandedChange(!isExpanded);
+  }
 
   const showsControls = isExpanded && !isHidden;
   const opensBeside = showsControls && width > height;
@@ -34,7 +46,7 @@ export default function PlayerPanel({ open, fromMeasure, toolbar, isHidden, chil
       <View style={[styles.fill, styles.row]}>
         <View style={[styles.fill, styles.clipped]}>{children}</View>
         {opensBeside && (
-          <PlayerControls open={open} style={[styles.beside, { width: sideWidth }]} />
+          <PlayerControls key={open.id} open={open} style={[styles.beside, { width: sideWidth }]} />
         )}
       </View>
       <RecordingStatus songId={open.id} />
@@ -52,7 +64,7 @@ export default function PlayerPanel({ open, fromMeasure, toolbar, isHidden, chil
             fromMeasure={fromMeasure}
             width={sharesRow ? sideWidth : width}
             isExpanded={isExpanded}
-            onToggle={() => setExpanded(!isExpanded)}
+            onToggle={handleToggle}
             style={[
               sharesRow && { width: sideWidth },
               opensBelow ? styles.raised : { paddingBottom: bottom },
@@ -62,6 +74,7 @@ export default function PlayerPanel({ open, fromMeasure, toolbar, isHidden, chil
       )}
       {opensBelow && (
         <PlayerControls
+          key={open.id}
           open={open}
           bottomInset={bottom}
           style={{ maxHeight: height - HEIGHT_KEPT_CLEAR }}

@@ -9,17 +9,15 @@ import PauseButton from './PauseButton.js';
 import PlayButton from './PlayButton.js';
 import TransportWords from './TransportWords.js';
 
-const ROOMY_WIDTH = 380;
-
 export default function TransportBar({ open, fromMeasure, width, isExpanded, onToggle, style }) {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t('player.transport')} style={[styles.bar, style]}>
       <View style={styles.row}>
         <PlayButton open={open} fromMeasure={fromMeasure} />
-        <TransportWords open={open} isNarrow={width < ROOMY_WIDTH} onPress={onToggle} />
+        <TransportWords open={open} barWidth={width} onPress={onToggle} />
         <PauseButton ownerId={open.id} />
-        <RecordButton open={open} fromMeasure={fromMeasure} />
+        <RecordButton key={open.id} open={open} fromMeasure={fromMeasure} />
         <IconButton
           icon={isExpanded ? ChevronDown : ChevronUp}
           label={t(isExpanded ? 'player.hideControls' : 'player.showControls')}

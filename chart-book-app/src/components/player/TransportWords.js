@@ -4,7 +4,12 @@ import { colors, space } from '../../constants/look.js';
 import { styleById } from '../../music/band/styles.js';
 import { usePlayer } from '../../stores/hooks.js';
 import Words from '../common/Words.js';
+import { usePlayerStatus } from './usePlayback.js';
 import { useSlowLoading } from './useSlowLoading.js';
+
+// The transport widths that these need while the Pause button is shown.
+const FULL_DETAIL_WIDTH = 380;
+const ONE_LINE_TITLE_WIDTH = 350;
 
 function describePlace(t, bar, repeats, isShort) {
   if (!bar) return t('player.times', { count: repeats });
@@ -17,19 +22,26 @@ function describePlace(t, bar, repeats, isShort) {
 }
 
 /** The style, the tempo and the pass. A tap here is a larger target for the arrow beside it. */
-export default function TransportWords({ open: { id, settings }, isNarrow, onPress }) {
+export default function TransportWords({ open: { id, settings }, barWidth, onPress }) {
   const { t } = useTranslation();
   const bar = usePlayer((state) => (state.ownerId === id ? state.bar : null));
   const isLoading = useSlowLoading(id);
-  const isShort = isNarrow && Boolean(bar);
+  const showsPause = usePlayerStatus(id) !== 'stopped';
+  const isShort = showsPause && barWidth < FULL_DETAIL_WIDTH;
+  const isCompact = showsPause && barWidth < ONE_LINE_TITLE_WIDTH;
+  const detailStyle = [styles.detail, isCompact && styles.compactDetail];
   const place = describePlace(t, bar, settings.repeats, isShort);
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.words}>
-      <Words look="strong" numberOfLines={isShort ? 2 : 1} style={isShort && styles.narrowTitle}>
+      <Words
+        look="strong"
+        numberOfLines={isCompact ? 2 : 1}
+        style={isCompact && styles.compactTitle}
+      >
         {isLoading ? t('player.loading') : styleById(settings.styleId).name}
       </Words>
-      <Words look="secondary" numberOfLines={1} style={styles.detail}>
-        <Words color={colors.teal} style={[styles.detail, styles.tempo]}>
+      <Words look="secondary" numberOfLines={1} style={detailStyle}>
+        <Words color={colors.teal} style={[detailStyle, styles.tempo]}>
           {bar?.tempo ?? settings.tempo}
         </Words>
         {t(isShort ? 'player.afterTempoShort' : 'player.afterTempo', { place })}
@@ -40,7 +52,8 @@ export default function TransportWords({ open: { id, settings }, isNarrow, onPre
 
 const styles = StyleSheet.create({
   words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2, marginLeft: space.xs },
-  narrowTitle: { fontSize: 13, lineHeight: 15 },
+  compactDetail: { fontSize: 12 },
+  compactTitle: { fontSize: 13, lineHeight: 15 },
   detail: { fontSize: 13, fontVariant: ['tabular-nums'] },
   tempo: { fontWeight: 'bold' },
 });
