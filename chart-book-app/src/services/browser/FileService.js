@@ -25,17 +25,28 @@ async function* inBatches(chunks, signal) {
   yield new Blob(batch);
 }
 
-/** A new file in the site's private file system. Any that a closed tab left behind are deleted. */
-async function openSpool() {
+async function openSpoolDirectory() {
   const root = await navigator.storage.getDirectory();
-  const outbox = await root.getDirectoryHandle('outgoing', { create: true });
-  // A file that another tab is still writing refuses to go.
-  const remove = (name) => outbox.removeEntry(name).catch(() => {});
-  for await (const older of outbox.keys()) {
-    if (Date.now() - parseInt(older, 10) > KEPT_MS) await remove(older);
+  return root.getDirectoryHandle('outgoing', { create: true });
+}
+
+// removeEntry rejects for a file that another tab is still writing.
+const removeFile = (directory, name) => directory.removeEntry(name).catch(() => {});
+
+/** Deletes the spool files of tabs that were closed before KEPT_MS had passed. */
+async function removeExpiredSpools() {
+  const directory = await openSpoolDirectory();
+  for await (const name of directory.keys()) {
+    if (Date.now() - parseInt(name, 10) > KEPT_MS) await removeFile(directory, name);
   }
-  const handle = await outbox.getFileHandle(String(Date.now()), { create: true });
-  return { handle, writer: await handle.createWritable(), remove: () => remove(handle.name) };
+}
+
+/** Creates a file in the origin private file system, named by its creation time. */
+async function openSpool() {
+  const directory = await openSpoolDirectory();
+  const handle = await directory.getFileHandle(String(Date.now()), { create: true });
+  const writer = await handle.createWritable();
+  return { handle, writer, remove: () => removeFile(directory, handle.name) };
 }
 
 async function gather(batches) {
@@ -58,6 +69,9 @@ async function gather(batches) {
 }
 
 export function createFileService() {
+  // Some private browsing modes reject getDirectory. They have no files to remove.
+  removeExpiredSpools().catch(() => {});
+
   return {
     async deliver({ name, extension, mimeType, chunks, signal }) {
       const parts = await gather(inBatches(chunks, signal));
