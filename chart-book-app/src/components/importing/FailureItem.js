@@ -8,7 +8,7 @@ export default function FailureItem({ failure, style }) {
   return (
     <View accessible style={style}>
       <Words look="strong" numberOfLines={2}>
-        {failure.title ?? t('importing.untitled')}
+        {failure.title || t('importing.untitled')}
       </Words>
       <Words look="secondary">{failureText(failure, t)}</Words>
     </View>

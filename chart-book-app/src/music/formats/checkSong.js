@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { TIME_SIGNATURES, meterOf } from '../chart/meter.js';
+import { TIME_SIGNATURES } from '../chart/meter.js';
 import { playOrder } from '../chart/playOrder.js';
 import { LIMITS, RANGES, clamp } from '../limits.js';
 import { KEY_NAME } from './tokens.js';
@@ -9,19 +9,6 @@ const DEFAULT_TITLE = 'Untitled';
 /** Cuts a name to the length that the app's own forms allow, and never through an emoji. */
 export const shortened = (name, length) =>
   name.length > length ? name.slice(0, length).replace(/[\ud800-\udbff]$/, '') : name;
-
-function hasChordsInOrder(song) {
-  let { upper } = meterOf(song.timeSig);
-  for (const { timeSig, chords } of song.measures) {
-    if (timeSig) ({ upper } = meterOf(timeSig));
-    let previousBeat = 0;
-    for (const { beat } of chords) {
-      if (beat <= previousBeat || beat < 1 || beat >= upper + 1) return false;
-      previousBeat = beat;
-    }
-  }
-  return true;
-}
 
 // Without a count or a jump no song within the written limit can pass the played one.
 const isPlayable = (song) =>
@@ -45,7 +32,6 @@ const SHARED_SONG = z.object({
       repeats: ranged(RANGES.repeats, 'badRepeats'),
       measures: z.custom((measures) => measures.length > 0, 'noBars'),
     })
-    .refine(hasChordsInOrder, 'badBeats')
     .refine(isPlayable, { error: 'tooLongToPlay', params: { limit: LIMITS.playedMeasures } }),
   chosenKey: key.optional(),
 });

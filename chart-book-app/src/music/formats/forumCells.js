@@ -16,15 +16,16 @@ import { TIME_SIG_OF_TOKEN } from './tokens.js';
 // Never mutated: `appendSlot` replaces an empty array.
 const NO_SLOTS = [];
 
-const newStretch = () => ({
-  width: 0,
-  slots: NO_SLOTS,
-  sign: '',
-  signCell: 0,
-  marks: null,
-  line: '',
-  hasChords: false,
-});
+function resetStretch(stretch) {
+  stretch.width = 0;
+  stretch.slots = NO_SLOTS;
+  stretch.sign = '';
+  stretch.signCell = 0;
+  stretch.marks = null;
+  stretch.line = '';
+  stretch.hasChords = false;
+  return stretch;
+}
 
 const refuseAt = ({ chart }, at) => refuse('damaged', { found: chart.slice(at, at + 8).trim() });
 
@@ -131,7 +132,7 @@ function endStretch(page, line) {
   if (page.marks && page.stretch.width > 0 && ']}Z'.includes(line)) takeMarks(page);
   page.stretch.line = line;
   page.onStretch(page.stretch);
-  page.stretch = newStretch();
+  resetStretch(page.stretch);
 }
 
 /** Reads the token at `at`, and returns where the next one starts. */
@@ -141,6 +142,8 @@ function readToken(page, at) {
   // prettier-ignore
   switch (token) {
     case ' ': case '\u00a0': addCell(page); break;
+    case 'A': case 'B': case 'C': case 'D': case 'E': case 'F': case 'G': case 'W':
+      return readChordCell(page, at);
     case '|': case '[': case ']': case '{': case '}': case 'Z': endStretch(page, token); break;
     case ',': case 's': case 'l': case 'Y': case '\n': case '\r': case '\t': break;
     case 'x': case 'r':
@@ -159,17 +162,20 @@ function readToken(page, at) {
     case 'T': return readMeter(page, at);
     case '<': return readText(page, at);
     case '(': return readAlternates(page, at);
-    default: return readChordCell(page, at);
+    default: return refuseAt(page, at);
   }
   return at + 1;
 }
 
-/** Hands each Stretch of a plain forum chart to `onStretch`. A stray character refuses the song. */
+/**
+ * Calls `onStretch` with each Stretch of a plain forum chart. The object is reused, so `onStretch`
+ * must not retain it. A stray character refuses the song.
+ */
 export function readStretches(chart, onStretch) {
   const page = {
     chart,
     onStretch,
-    stretch: newStretch(),
+    stretch: resetStretch({}),
     marks: null,
     hasFermata: false,
     lastChord: null,

@@ -3,7 +3,8 @@ import { mod12, pitchClass } from '../theory/pitches.js';
 
 // Forum links keep names in the order they sort by: `Blue Room, The` and `Doe Jane`.
 
-export const shownTitle = (stored) => stored.replace(/^(.+), (The|An?)$/i, '$2 $1');
+export const shownTitle = (stored) =>
+  stored.includes(',') ? stored.replace(/^(.+), (The|An?)$/i, '$2 $1') : stored;
 
 export const storedTitle = (shown) => shown.replace(/^(The) (.+)$/, '$2, $1');
 

@@ -1,3 +1,4 @@
+import { hasValidBeats } from './beatOrder.js';
 import { attempt, refuse } from './failures.js';
 import { readFields, readRecord } from './record.js';
 import { readRecordBars } from './recordBarReader.js';
@@ -47,7 +48,10 @@ function* splitRecords(text) {
 }
 
 function readWithoutGreeting(piece, rowsStart) {
-  return readRecord(piece.slice(0, rowsStart) + withoutGreeting(piece.slice(rowsStart)));
+  const result = readRecord(piece.slice(0, rowsStart) + withoutGreeting(piece.slice(rowsStart)));
+  // Only a record can state its beats. Those of a forum chart are computed, and always valid.
+  if (result.failure || hasValidBeats(result.song)) return result;
+  return { failure: { code: 'badBeats', title: result.song.title } };
 }
 
 /** Several texts as one. The empty `Playlist:` line ends any playlist that a text has opened. */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
 import importingText from '../../../src/constants/text/importing.js';
+import { hasValidBeats } from '../../../src/music/formats/beatOrder.js';
 import { writeForumLink, writeForumSong } from '../../../src/music/formats/forumLinkWriter.js';
 import { readCharts } from '../../../src/music/formats/readCharts.js';
 import { readRecord, writeRecord } from '../../../src/music/formats/record.js';
@@ -58,6 +59,24 @@ test('a song accepted from mutated input can be stored and read back', () => {
       }
     }),
     { seed: 7, numRuns: 1500 }
+  );
+});
+
+test('any sequence of forum tokens gives valid beats', () => {
+  const tokenArbitrary = fc.constantFrom(
+    ...'   CF,pnxrfW||',
+    'W/E',
+    '(A)',
+    'T34',
+    'T68',
+    'T12',
+    'T32'
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: tokenArbitrary, maxLength: 30, size: 'max' }), (tokens) =>
+      hasValidBeats(parseForumChart(`[C D |${tokens}Z`))
+    ),
+    { seed: 8, numRuns: 1500 }
   );
 });
 
