@@ -7,7 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import TabScene from '../components/common/TabScene.js';
+import { renderScreenLayout } from '../components/common/ScreenVisibility.js';
 import { useScreenShape } from '../components/common/useScreenShape.js';
 import { TOUCH_TARGET, colors } from '../constants/look.js';
 import ChordLookupScreen from './ChordLookupScreen.js';
@@ -27,8 +27,6 @@ const TABS = [
   ['Settings', SettingsScreen, Settings],
 ];
 
-const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
-
 export default function HomeTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -36,7 +34,7 @@ export default function HomeTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenLayout={renderScene}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.violetText,

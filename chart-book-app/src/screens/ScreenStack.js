@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { renderScreenLayout } from '../components/common/ScreenVisibility.js';
 import IncomingCharts from '../components/importing/IncomingCharts.js';
 import { colors } from '../constants/look.js';
 import { useServices } from '../stores/hooks.js';
@@ -19,9 +20,8 @@ import RecordingsScreen from './RecordingsScreen.js';
 
 const Stack = createStackNavigator();
 
-// A browser detaches a screen with `display: none`. A FlashList inside it then measures every row
-// at zero height, renders all of them and loses its scroll position.
-const DETACHES_INACTIVE_SCREENS = Platform.OS !== 'web';
+// A browser would detach a screen with `display: none`; `renderScreenLayout` hides it instead.
+const DETACHES_PREVIOUS_SCREEN = Platform.OS !== 'web';
 
 // Each screen above the tabs, and its path in a browser's address bar.
 const SCREENS = [
@@ -80,8 +80,12 @@ export default function ScreenStack() {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        detachInactiveScreens={DETACHES_INACTIVE_SCREENS}
-        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          detachPreviousScreen: DETACHES_PREVIOUS_SCREEN,
+          cardStyle: styles.card,
+        }}
       >
         <Stack.Screen name="Home" component={HomeTabs} />
         {SCREENS.map(([name, screen]) => (
