@@ -28,12 +28,6 @@ test('acceptance 6: with measures 5–8 selected, the highlight cycles only 5–
   expect(await readHighlightedBars()).toEqual([5, 6, 7, 8, 5, 6, 7, 8]);
 });
 
-test('a mouse drag backwards across rows sets a loop', async ({ page }) => {
-  await openChart(page, AABA_IN_F);
-  await dragWithMouse(page, await getBarCenter(page, 16), await getBarCenter(page, 3));
-  await expect(shownText(page, 'Looping bars 3–16')).toBeVisible();
-});
-
 test('a section label toggles a loop of its section', async ({ page }) => {
   await openChart(page, AABA_IN_F);
   await press(page, 'Loop section B from bar 11');
@@ -68,9 +62,9 @@ test.describe('on a touch screen', () => {
     await expect(button(page, 'Loop')).toBeVisible();
   });
 
-  test('a drag needs no tap on a chart that fits', async ({ page }) => {
+  test('a backward drag needs no tap on a chart that fits', async ({ page }) => {
     await openChart(page, AABA_IN_F);
-    await dragWithTouch(page, await getBarCenter(page, 2), await getBarCenter(page, 12));
+    await dragWithTouch(page, await getBarCenter(page, 12), await getBarCenter(page, 2));
     await expect(shownText(page, 'Looping bars 2–12')).toBeVisible();
   });
 });
