@@ -21,7 +21,6 @@ export default function ChartScreen({ route, navigation }) {
       {isOnStage && <StageMode />}
       {open ? (
         <MusicStand
-          key={songId}
           open={open}
           setList={setList}
           isOnStage={isOnStage}

@@ -40,7 +40,9 @@ export default memo(function ChartView(props) {
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
       style={[styles.frame, { backgroundColor: inks.ground }]}
     >
-      {width > 0 && <ChartPage {...props} inks={inks} width={width} height={height} />}
+      {width > 0 && (
+        <ChartPage key={props.ownerId} {...props} inks={inks} width={width} height={height} />
+      )}
     </View>
   );
 });

@@ -4,18 +4,26 @@ import { degreeOf } from '../../music/theory/transpose.js';
 const QUALITY_PARTS = /sus|add|alt|1[13]|./g;
 const IMPLIED_SEVENTHS = { '^': '^7', h: 'h7' };
 
-const say = (part, t) => t(`chart.spoken.parts.${part}`);
+// A chart's labels need hundreds of words, so the table is read once for each translator `t`.
+const wordTables = new WeakMap();
+
+function translatePart(part, t) {
+  if (!wordTables.has(t)) wordTables.set(t, t('chart.spoken.parts', { returnObjects: true }));
+  return wordTables.get(t)[part];
+}
 
 function spokenNote(note, t, numbersKey) {
   const parts = [...(numbersKey ? degreeOf(note, numbersKey) : note)];
-  return parts.map((part) => ('b#'.includes(part) ? say(part, t) : part)).join(' ');
+  return parts.map((part) => ('b#'.includes(part) ? translatePart(part, t) : part)).join(' ');
 }
 
 function spokenQuality(quality, t, keepsDigits) {
   const token = readQuality(quality);
   if (token === null || isFreeText(token)) return quality;
   const parts = (IMPLIED_SEVENTHS[token] ?? token).match(QUALITY_PARTS) ?? [];
-  return parts.map((part) => (keepsDigits && Number(part) ? part : say(part, t))).join(' ');
+  return parts
+    .map((part) => (keepsDigits && Number(part) ? part : translatePart(part, t)))
+    .join(' ');
 }
 
 /** A chord or a slot as it is said: "B flat major seven", or "1 7" counted from `numbersKey`. */

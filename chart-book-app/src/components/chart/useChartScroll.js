@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { clamp } from '../../music/limits.js';
 import { getPlaybackOffset, getRevealOffset } from './scrollOffsets.js';
 
@@ -15,8 +15,10 @@ export function useChartScroll(layout, height) {
   const offset = useRef(0);
   const [renderedOffset, setRenderedOffset] = useState(0);
   const range = { min: 0, max: Math.max(0, layout.height - height) };
-  const top = clamp(renderedOffset, range) - height * OVERSCAN;
-  const bottom = top + height * (1 + 2 * OVERSCAN);
+  // The first render has only the visible rows. The rest follow at low priority.
+  const overscan = useDeferredValue(range.max > 0 ? OVERSCAN : 0, 0);
+  const top = clamp(renderedOffset, range) - height * overscan;
+  const bottom = top + height * (1 + 2 * overscan);
   const getViewport = () => ({ offset: clamp(offset.current, range), height });
 
   function updateOffset(y) {

@@ -8,6 +8,11 @@ import { isSameSpan, spanHolds } from '../chart/spans.js';
 export function useBarChoice({ id, song, settings }) {
   const { player, songs } = useStores();
   const [tapped, setTapped] = useState();
+  const [previousId, setPreviousId] = useState(id);
+  if (id !== previousId) {
+    setPreviousId(id);
+    setTapped(undefined);
+  }
   const lastMeasure = song.measures.length - 1;
 
   // An edit may have taken bars away since either was chosen.

@@ -15,10 +15,20 @@ import { sum } from './marks.js';
 
 // The space after a chord, in ems. The bar line already separates the last one from the next.
 export const CHORD_GAP = 0.28;
-const LAST_CHORD_GAP = 0.08;
+const LAST_CHORD_GAP = 0.14;
 
 // Even in a crowded bar a longer chord keeps some space after it, or 2+1+1 would look like 1+1+2.
 const HELD_CHORD_GAP = 0.75;
+
+/** A chart repeats a few chords many times, so `manner.letteringCache` keeps each by its symbol. */
+function letterSlot(slot, manner) {
+  const { letteringCache } = manner;
+  const cacheKey = `${slot.isRest} ${slot.isSlash} ${slot.root} ${slot.bass} ${slot.quality}`;
+  if (!letteringCache.has(cacheKey)) {
+    letteringCache.set(cacheKey, letterChord(slot, { ...manner, stacksBass: true }));
+  }
+  return letteringCache.get(cacheKey);
+}
 
 function letterSlots(chords, beats, manner) {
   const lengths = chords.map((slot, i) => (chords[i + 1]?.beat ?? beats + 1) - slot.beat);
@@ -28,7 +38,7 @@ function letterSlots(chords, beats, manner) {
     return index === chords.length - 1 ? LAST_CHORD_GAP : CHORD_GAP;
   }
   return chords.map((slot, index) => {
-    const lettering = letterChord(slot, { ...manner, stacksBass: true });
+    const lettering = letterSlot(slot, manner);
     const alternate = slot.alternate && letterChord(slot.alternate, manner);
     return { slot, lettering, alternate, claim: lettering.width + getGap(index) };
   });

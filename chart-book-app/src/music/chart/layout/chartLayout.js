@@ -121,7 +121,11 @@ function place({ columns, page, spacing }) {
  */
 export function layOutChart(song, options) {
   const { width, height, spelling, numbers, fit = 'columns' } = options;
-  const manner = { spelling, numbersKey: numbers ? song.key : undefined };
+  const manner = {
+    spelling,
+    numbersKey: numbers ? song.key : undefined,
+    letteringCache: new Map(),
+  };
   const bars = letterBars(song, manner);
   let sounding;
   const writeOut = (bar) => withChords(bar, (sounding ??= soundingChords(song))[bar.index], manner);
