@@ -65,6 +65,7 @@ function listChordWindows(bar, barChords) {
     return {
       chord,
       pulseSeconds,
+      fillsBar: chords.length === 1,
       earliestStart: start - advance,
       latestStart: start + swingDelay + TIMING_TOLERANCE_SECONDS,
       earliestEnd: end - advance,
@@ -107,7 +108,8 @@ function findChordFault(window, notes) {
   );
   const statesBass = (note) =>
     chord.bass ? note.pitch % 12 === pitchClass(chord.bass) : tones.includes(getTone(note));
-  if (!heardNotes.some((note) => note.role === 'bass' && statesBass(note))) return 'no bass note';
+  const hasBass = heardNotes.some((note) => note.role === 'bass' && statesBass(note));
+  if ((window.isChange || window.fillsBar) && !hasBass) return 'no bass note';
   const statedTones = new Set(heardNotes.filter(isChordRole).map(getTone));
   const isStated = tones.filter((tone) => statedTones.has(tone)).length >= 2;
   if (window.isChange && !isStated) return 'not stated by the chord parts';

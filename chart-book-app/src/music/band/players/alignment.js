@@ -13,6 +13,7 @@
  */
 
 const EPSILON = 1e-6;
+const MIN_ANTICIPATED_CHORD_BEATS = 1.5;
 
 /** In beats. A hit nearer than this to an off-beat change would sound as a flam with it. */
 const MIN_DISTANCE_TO_CHANGE = 0.2;
@@ -34,6 +35,7 @@ function isAnticipation(hit, nextHit, span, context, rules) {
   const overlap = hit.beat + hit.length - span.end;
   if (rules.approachSymbols.includes(hit.symbol)) return overlap > -EPSILON;
   if (overlap > EPSILON && !next.isChange) return true;
+  if (next.end - next.start < MIN_ANTICIPATED_CHORD_BEATS) return false;
   if (span.end - hit.beat > rules.maxAnticipation + EPSILON || isOffBeat(span.end)) return false;
   return overlap > EPSILON || (!isLastSpan && isOffBeat(hit.beat) && nextHit?.beat !== span.end);
 }

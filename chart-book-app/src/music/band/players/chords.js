@@ -12,7 +12,21 @@ const GRACE_NOTE_ACCENT = 0.8;
 const TOP_NOTE_ACCENT = 1.05;
 const LOW_LINE_ACCENTS = { fretted: 1.15, keyboard: 0.92 };
 
+const isSlide = ({ symbol }) => symbol === '<' || symbol === '>';
+
 const getStrokeWeight = (symbol) => CHORD_STROKES[symbol].weight;
+
+/** Plays the chord itself in place of each slide that no chord follows, as in some odd meters. */
+function replaceUnresolvedSlides(hits, beatCount) {
+  return hits.map((hit, index) => {
+    if (!isSlide(hit)) return hit;
+    const nextHit = hits[index + 1];
+    const isResolved = nextHit
+      ? nextHit.span === hit.span && nextHit.beat - hit.beat <= 1 && !isSlide(nextHit)
+      : hit.span.start === beatCount;
+    return isResolved ? hit : { ...hit, symbol: 'p' };
+  });
+}
 
 /** Delays the last of `events`, and precedes it with the scale tone below. */
 function addGraceNote(events, harmony, beatSeconds) {
@@ -124,6 +138,9 @@ export function playChords(pattern, player) {
   };
   const hits = alignHits(getBarHits(pattern.chords ?? pattern, context), context, rules, state);
   const events = playLowLine(pattern.low, player);
-  for (const hit of hits) events.push(...playStroke(hit, player));
+  for (const hit of replaceUnresolvedSlides(hits, context.beatCount)) {
+    events.push(...playStroke(hit, player));
+    state.followsSlide = isSlide(hit);
+  }
   return part.isSustained || pattern.low ? trimOverlaps(events) : events;
 }

@@ -20,7 +20,7 @@ const selectAll = (pitches) => pitches;
 const selectNone = () => [];
 const selectLowThree = (pitches) => pitches.slice(0, 3);
 const selectTopTwo = (pitches) => pitches.slice(-2);
-const selectAboveLowest = (pitches) => pitches.slice(1);
+const selectAboveLowest = (pitches) => (pitches.length > 2 ? pitches.slice(1) : pitches);
 const selectUpstroke = (pitches) => pitches.slice(pitches.length > 5 ? -4 : -3);
 const selectOctave = ([lowest]) => [lowest, lowest + 12];
 const selectDoubleOctave = ([lowest]) => [lowest - 12, lowest, lowest + 12];

@@ -39,7 +39,7 @@ function listVoicings(harmony, voicingType, { sound, state }) {
 
 /**
  * Returns the pitches for `harmony` that move least from the player's previous voicing. A repeated
- * chord keeps its voicing, except with probability `part.revoiceRate`.
+ * chord keeps its voicing, except with probability `part.revoiceRate` where no slide leads to it.
  * @param {import('../ensemble.js').Player} player
  */
 export function selectVoicing(harmony, player) {
@@ -47,7 +47,8 @@ export function selectVoicing(harmony, player) {
   const voicingType = VOICING_TYPES[part.voicing];
   const previousPitches = state.pitches;
   const isRepeat = state.harmony === harmony && state.voicingType === voicingType;
-  if (isRepeat && !(part.revoiceRate && random() < part.revoiceRate)) return previousPitches;
+  const mayRevoice = part.revoiceRate && !state.followsSlide;
+  if (isRepeat && !(mayRevoice && random() < part.revoiceRate)) return previousPitches;
 
   const { topMotionCost = DEFAULT_TOP_MOTION_COST } = voicingType;
   const idealTopPitch =
