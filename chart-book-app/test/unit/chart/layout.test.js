@@ -115,6 +115,12 @@ test('a bar with the maximum chord count draws every chord on a small phone', ()
   assert.deepEqual(findLayoutErrors(layout, SMALL_PHONE.width), []);
 });
 
+test('an alternate chord stays smaller than the main chord at the smallest chord size', () => {
+  const marks = getMarks(layOutSong(typedSong('| C7(C7) |'), { measuresPerRow: 8 }));
+  const [mainChord, alternateChord] = marks.filter((mark) => getMarkText(mark) === 'C7');
+  assert.ok(alternateChord.height < mainChord.height * 0.75);
+});
+
 test('a two-bar repeat split across rows is written out as chords', () => {
   const texts = getTexts(layOutSong(typedSong('| C | F | G | r1 | r2 |')));
   assert.deepEqual(texts.slice(-5), ['C', 'F', 'G', 'F', 'G']);

@@ -8,10 +8,27 @@ const [FERMATA, REPEAT_BAR, REPEAT_PAIR] = [SIGNS.fermata, SIGNS.repeatBar, SIGN
   (sign) => letter(sign, { font: SIGN_FONT })
 );
 
-/** What is drawn over chords, nearest first. Heights and sizes are shares of the small size. */
+/**
+ * What is drawn over chords, nearest first. `height` and `size` are multiples of `page.small`.
+ * `maxScale` limits the size relative to the chords below.
+ */
 const TIERS = [
-  { height: 1.55, size: 1.35, drop: 0.22, ink: 'faintInk', of: ({ alternate }) => alternate },
-  { height: 0.95, size: 2, drop: 0.08, ink: 'ink', of: ({ slot }) => slot.fermata && FERMATA },
+  {
+    height: 1.55,
+    size: 1.35,
+    maxScale: 0.7,
+    drop: 0.22,
+    ink: 'faintInk',
+    of: ({ alternate }) => alternate,
+  },
+  {
+    height: 0.95,
+    size: 2,
+    maxScale: 1.4,
+    drop: 0.08,
+    ink: 'ink',
+    of: ({ slot }) => slot.fermata && FERMATA,
+  },
 ];
 
 const tiersOver = (bars) => TIERS.filter((tier) => bars.some((bar) => bar.slots.some(tier.of)));
@@ -38,10 +55,10 @@ function setInLine(items, left, right, fullSize) {
   });
 }
 
-function drawTiers(tiers, chords, { left, right, top }, page) {
+function drawTiers(tiers, chords, { left, right, top, chordSize }, page) {
   let floor = top;
   return tiers.flatMap((tier) => {
-    const size = tier.size * page.small;
+    const size = Math.min(tier.size * page.small, tier.maxScale * chordSize);
     const baseline = floor - tier.drop * size;
     floor -= tier.height * page.small;
     const items = chords.flatMap(({ item, x }) => {
@@ -107,7 +124,7 @@ export function drawChords({ bars, lineCount }, staff, page) {
         marks.push(mark);
         chords.push({ beat: place.item.slot.beat, x: mark.x - bar.x, width: mark.width });
       }
-      marks.push(...drawTiers(tiers, places, { left, right, top }, page));
+      marks.push(...drawTiers(tiers, places, { left, right, top, chordSize: staff.size }, page));
     });
     return { marks, chords };
   });
