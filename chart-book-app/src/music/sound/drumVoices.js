@@ -24,8 +24,8 @@ const LONGEST_STROKE = 3;
 
 const CHOKE_SECONDS = 0.045;
 /** A cymbal is one piece of metal: after this many more strokes, an old ring has merged in theirs. */
-const STROKES_RINGING = 4;
-const MERGE_SECONDS = 0.5;
+const STROKES_RINGING = 3;
+const MERGE_SECONDS = 0.4;
 
 /**
  * Of three rising numbers, the first two never part at the same bit as the last two. So the takes

@@ -1,4 +1,5 @@
 import { BLOCK_FRAMES, GAIN_BITS } from './frames.js';
+import { REVERB_FRACTION_BITS } from './reverb.js';
 
 /** The soft clipper is linear up to -4 dBFS and approaches -1.5 dBFS. */
 const CLIP_KNEE = 20600;
@@ -34,31 +35,32 @@ export function createStereoMixer(buses, reverb) {
     const maxLinear = CLIP_KNEE;
     const minLinear = -CLIP_KNEE;
 
-    let latestLeft = reverbLeft[0];
-    let latestRight = reverbRight[0];
-    for (let i = 0, end = output.length; i < end; i++) {
-      const farLeft = farLeftBus[i];
-      const nearLeft = leftBus[i];
-      const nearRight = rightBus[i];
-      const farRight = farRightBus[i];
-      const send = (farLeft + nearLeft + nearRight + farRight) >> gainBits;
-      reverbInput[i] = send;
-      const mid = send + (centreBus[i] >> gainBits);
-      // The far buses are 7 dB louder on their own side, and the near buses 2 dB.
-      const side = (((farLeft - farRight) >> 3) * 3 + ((nearLeft - nearRight) >> 3)) >> gainBits;
+    // The reverb has one sample for every four frames, and is interpolated at the buses' scale.
+    const wetShift = gainBits - REVERB_FRACTION_BITS;
+    let wetLeft = reverbLeft[0] << wetShift;
+    let wetRight = reverbRight[0] << wetShift;
+    for (let group = 1, i = 0, end = output.length; i < end; group++) {
+      const slopeLeft = ((reverbLeft[group] << wetShift) - wetLeft) >> 2;
+      const slopeRight = ((reverbRight[group] << wetShift) - wetRight) >> 2;
+      for (const groupEnd = i + 4; i < groupEnd; i++) {
+        const farLeft = farLeftBus[i];
+        const nearLeft = leftBus[i];
+        const nearRight = rightBus[i];
+        const farRight = farRightBus[i];
+        const send = farLeft + nearLeft + nearRight + farRight;
+        reverbInput[i] = send >> gainBits;
+        const mid = send + centreBus[i];
+        // The far buses are 7 dB louder on their own side, and the near buses 2 dB.
+        const side = ((farLeft - farRight) * 3 + nearLeft - nearRight) >> 3;
 
-      // The reverb runs at half rate, so an odd frame takes the mean of two of its samples.
-      const earlierLeft = latestLeft;
-      const earlierRight = latestRight;
-      if (i & 1) {
-        latestLeft = reverbLeft[(i + 1) >> 1];
-        latestRight = reverbRight[(i + 1) >> 1];
+        let left = (mid + side + wetLeft) >> gainBits;
+        let right = (mid - side + wetRight) >> gainBits;
+        if (left > maxLinear || left < minLinear) left = applySoftClip(left);
+        if (right > maxLinear || right < minLinear) right = applySoftClip(right);
+        output[i] = (right << 16) | (left & 0xffff);
+        wetLeft += slopeLeft;
+        wetRight += slopeRight;
       }
-      let left = mid + side + ((earlierLeft + latestLeft) >> 4);
-      let right = mid - side + ((earlierRight + latestRight) >> 4);
-      if (left > maxLinear || left < minLinear) left = applySoftClip(left);
-      if (right > maxLinear || right < minLinear) right = applySoftClip(right);
-      output[i] = (right << 16) | (left & 0xffff);
     }
     return output;
   };

@@ -1,23 +1,27 @@
 import { BLOCK_FRAMES, SAMPLE_RATE } from './frames.js';
 
-// A feed-forward reverb at half the sample rate. Each stage delays one of two signals and outputs
+// A feed-forward reverb at a quarter of the sample rate. A stage delays one of two signals and outputs
 // their sum and difference, so eight stages give each channel 256 decorrelated reflections. The
 // impulse response is finite, which lets a render start at any frame and still be exact.
 
-/** In half-rate samples. Their sum must be a multiple of BLOCK_SAMPLES. */
-const STAGE_DELAYS = [23, 53, 113, 239, 479, 941, 1811, 3509];
+/** In quarter-rate samples. Their sum must be a multiple of BLOCK_SAMPLES. */
+const STAGE_DELAYS = [11, 27, 57, 119, 239, 471, 905, 1755];
 const RT60_SECONDS = 0.55;
 const WET_GAIN = 0.23;
 
-const BLOCK_SAMPLES = BLOCK_FRAMES / 2;
+const DECIMATION = 4;
+const BLOCK_SAMPLES = BLOCK_FRAMES / DECIMATION;
 const TOTAL_DELAY = STAGE_DELAYS.reduce((sum, delay) => sum + delay);
-const RING_SAMPLES = 8192;
+const RING_SAMPLES = 4096;
 
 /** The impulse response, plus one block each for the pre-delay and for the filters' state. */
-export const REVERB_FRAMES = 2 * TOTAL_DELAY + 2 * BLOCK_FRAMES;
+export const REVERB_FRAMES = DECIMATION * TOTAL_DELAY + 2 * BLOCK_FRAMES;
+
+/** The fractional bits of the reverb's output. */
+export const REVERB_FRACTION_BITS = 3;
 
 const STAGE_GAINS = STAGE_DELAYS.map(
-  (delay) => 0.001 ** ((2 * delay) / SAMPLE_RATE / RT60_SECONDS)
+  (delay) => 0.001 ** ((DECIMATION * delay) / SAMPLE_RATE / RT60_SECONDS)
 );
 const NETWORK_GAIN = Math.sqrt(STAGE_GAINS.reduce((power, gain) => power * (1 + gain * gain), 1));
 /** With 12 fractional bits. */
@@ -25,21 +29,24 @@ const SEND_GAIN = Math.round((WET_GAIN / NETWORK_GAIN) * (1 << 12));
 /** With 8 fractional bits. */
 const FIXED_STAGE_GAINS = STAGE_GAINS.map((gain) => Math.round(gain * (1 << 8)));
 
-/** Low-passes and decimates `input` into `output`, which gains 3 fractional bits. */
+/**
+ * Low-passes and decimates `input` into `output`, which gains REVERB_FRACTION_BITS. The kernel is
+ * 1 3 6 10 12 12 10 6 3 1, so each group of four frames contributes to three output samples.
+ */
 function decimateInput(input, output, filterState) {
   const gain = SEND_GAIN;
-  let { carry, previous, secondPrevious } = filterState;
-  for (let i = 0, end = output.length; i < end; i++) {
-    const even = input[2 * i];
-    const odd = input[2 * i + 1];
-    // The kernel 1 3 3 1 at the full rate, then 1 2 1 at half rate, has a gain of 5 bits.
-    const current = (carry + 3 * even + odd) | 0;
-    output[i] = ((secondPrevious + 2 * previous + current) * gain) >> 14;
-    carry = (even + 3 * odd) | 0;
-    secondPrevious = previous;
-    previous = current;
+  let { nextSum, secondNextSum } = filterState;
+  for (let i = 0, frame = 0, end = output.length; i < end; i++, frame += 4) {
+    const a = input[frame];
+    const b = input[frame + 1];
+    const c = input[frame + 2];
+    const d = input[frame + 3];
+    output[i] = ((nextSum + 10 * a + 6 * b + 3 * c + d) * gain) >> 15;
+    nextSum = (secondNextSum + 6 * a + 10 * b + 12 * (c + d)) | 0;
+    secondNextSum = (c + 3 * d) | 0;
   }
-  Object.assign(filterState, { carry, previous, secondPrevious });
+  filterState.nextSum = nextSum;
+  filterState.secondNextSum = secondNextSum;
 }
 
 /**
@@ -96,7 +103,7 @@ export function createReverb() {
 
   function reset() {
     for (const samples of [input, ring, left, right]) samples.fill(0);
-    filterState = { carry: 0, previous: 0, secondPrevious: 0 };
+    filterState = { nextSum: 0, secondNextSum: 0 };
     position = 0;
     currentBlock = null;
   }
@@ -120,6 +127,6 @@ export function createReverb() {
   }
 
   reset();
-  // `left` and `right` have 3 fractional bits. Index 0 repeats the last sample of the block before.
+  // Index 0 of `left` and `right` repeats the last sample of the block before.
   return { input, left, right, advanceTo, reset };
 }

@@ -17,29 +17,13 @@ import { SAMPLE_RATE } from './frames.js';
 
 const PHASE_BITS = 20;
 const PHASE_MASK = (1 << PHASE_BITS) - 1;
-const TABLE_BITS = 10;
+const FRACTION_BITS = 11;
 const LEVEL_BITS = 29;
 const STRETCH_FRAMES = 256;
 const QUIET_DECAYS = 7;
 
 /** Interpolation can overshoot, so a wave is stored this much below its clip. */
 export const WAVE_HEADROOM = 0.75;
-
-const weightTable = (weigh) =>
-  Int16Array.from({ length: 1 << TABLE_BITS }, (_, i) =>
-    Math.round(weigh(i / (1 << TABLE_BITS)) * (1 << 14))
-  );
-
-let spline;
-
-/** The Catmull-Rom weights of four neighbouring samples, at each point between the middle two. */
-const splineWeights = () =>
-  (spline ??= [
-    (x) => ((2 - x) * x - 1) * (x / 2),
-    (x) => (1.5 * x - 2.5) * x * x + 1,
-    (x) => ((4 - 3 * x) * x + 1) * (x / 2),
-    (x) => (x - 1) * x * (x / 2),
-  ].map(weightTable));
 
 /**
  * Stands in for Infinity. A field that changes from integer to float deprecates the object's hidden
@@ -87,7 +71,6 @@ const levelAt = (wave, frame) =>
 /** Resamples, dulls and damps the next stretch, in whole numbers with two spare bits. */
 function fillStretch(wave) {
   const { samples, filled, step, openness } = wave;
-  const [first, second, third, fourth] = splineWeights();
   const position = (filled * step) / (1 << PHASE_BITS);
   const reach = Math.ceil((STRETCH_FRAMES * step) / (1 << PHASE_BITS)) + 4;
   const source = excerpt(wave.clip, Math.floor(position) - 1, reach);
@@ -98,23 +81,40 @@ function fillStretch(wave) {
   let phase = (filled * step) & PHASE_MASK;
   let { dulled } = wave;
   // An interpreter reads locals faster than module bindings, and folds no constants.
-  const phaseBits = PHASE_BITS;
-  const phaseMask = PHASE_MASK;
-  const tableShift = PHASE_BITS - TABLE_BITS;
+  const phaseUnit = 1 << PHASE_BITS;
+  const fractionBits = FRACTION_BITS;
+  const fractionShift = PHASE_BITS - FRACTION_BITS;
   const levelShift = LEVEL_BITS - 13;
-  for (let i = filled, at = 0; i < end; i++) {
-    const point = phase >> tableShift;
-    const sample =
-      source[at] * first[point] +
-      source[at + 1] * second[point] +
-      source[at + 2] * third[point] +
-      source[at + 3] * fourth[point];
-    dulled += (((sample >> 12) - dulled) * openness + (1 << 11)) >> 12;
+
+  // A Catmull-Rom spline from `current` to `next`. Its coefficients are doubled to stay integers.
+  let current = source[0];
+  let next = source[1];
+  let afterNext = source[2];
+  let sourceIndex = 3;
+  let linear = 0;
+  let quadratic = 0;
+  let cubic = 0;
+  // One extra unit of phase makes the first frame load the coefficients.
+  phase += phaseUnit;
+  for (let i = filled; i < end; i++) {
+    while (phase >= phaseUnit) {
+      phase -= phaseUnit;
+      const previous = current;
+      current = next;
+      next = afterNext;
+      afterNext = source[sourceIndex++];
+      linear = next - previous;
+      cubic = 3 * (current - next) + afterNext - previous;
+      quadratic = 2 * (next - current) - linear - cubic;
+    }
+    const fraction = phase >> fractionShift;
+    const curvature = quadratic + ((cubic * fraction) >> fractionBits);
+    const gradient = linear + ((curvature * fraction) >> fractionBits);
+    const sample = (current << 2) + (((gradient * fraction) >> fractionBits) << 1);
+    dulled += ((sample - dulled) * openness + (1 << 11)) >> 12;
     samples[i] = (dulled * (level >> levelShift) + (1 << 14)) >> 15;
     level += slope;
     phase += step;
-    at += phase >> phaseBits;
-    phase &= phaseMask;
   }
   wave.dulled = dulled;
   wave.filled = end;

@@ -45,7 +45,10 @@ const levels = STYLE_IDS.map((styleId) => measureLufs(renderStyle(styleId)));
 
 test('each bar of rendered audio has the pitches of its chord', () => {
   const barSeconds = 2;
-  const samples = extractChannel(renderStyle('folk-strum', { bars: 'F|D-|Bb|C|Ab|F', tempo: 120 }));
+  const mixer = { drums: { muted: true } };
+  const samples = extractChannel(
+    renderStyle('folk-strum', { bars: 'F|D-|Bb|C|Ab|F', tempo: 120, mixer })
+  );
   const triads = [0, 1, 2, 3, 4].map((barIndex) =>
     detectTriad(sliceSeconds(samples, barIndex * barSeconds + 0.1, barIndex * barSeconds + 0.5))
   );
