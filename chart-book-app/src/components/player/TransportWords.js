@@ -12,6 +12,7 @@ const FULL_DETAIL_WIDTH = 380;
 const ONE_LINE_TITLE_WIDTH = 350;
 
 function describePlace(t, bar, repeats, isShort) {
+  if (!bar && isShort) return t('player.passShort', { pass: 1, repeats });
   if (!bar) return t('player.times', { count: repeats });
   if (bar.isCountIn) return t('player.countingIn');
   const pass = bar.pass + 1;
