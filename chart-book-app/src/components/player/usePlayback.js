@@ -2,6 +2,9 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useLayoutEffect } from 'react';
 import { usePlayer, useStores } from '../../stores/hooks.js';
 
+// Starting the audio output blocks the thread, so it waits until the chart has been painted.
+const PRELOAD_DELAY_MS = 100;
+
 /** The player's status as `ownerId` sees it: stopped, while something else has the band. */
 export const usePlayerStatus = (ownerId) =>
   usePlayer((state) => (state.ownerId === ownerId ? state.status : 'stopped'));
@@ -38,7 +41,10 @@ export function usePreload(open, fromMeasure) {
   useEffect(() => {
     if (!isStopped || !isFocused) return;
     const loading = new AbortController();
-    preload(open, fromMeasure, loading.signal);
-    return () => loading.abort();
+    const timer = setTimeout(() => preload(open, fromMeasure, loading.signal), PRELOAD_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      loading.abort();
+    };
   }, [preload, open, fromMeasure, isStopped, isFocused]);
 }
