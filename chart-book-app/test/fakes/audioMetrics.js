@@ -91,7 +91,8 @@ export function measurePitchPower(samples, pitch) {
   let current = 0;
   let previous = 0;
   for (let i = 0; i < samples.length; i++) {
-    const next = samples[i] + coefficient * current - previous;
+    const hannWindow = Math.sin((Math.PI * i) / samples.length) ** 2;
+    const next = samples[i] * hannWindow + coefficient * current - previous;
     previous = current;
     current = next;
   }
