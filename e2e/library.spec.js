@@ -8,6 +8,7 @@ import {
   press,
   pressEach,
   shownText,
+  toggleSwitch,
   typeInto,
 } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
@@ -33,10 +34,10 @@ async function openLibraryAtLetter(page, targetLetter) {
   await shownText(control(page, 'slider', 'Jump to letter'), targetLetter).click({ force: true });
 }
 
-async function openPlaylist(page) {
+async function openPlaylist(page, songs = SONGS) {
   const { playlistIds } = await seedBook(page, {
-    songs: SONGS,
-    playlists: [{ name: 'Set', songs: [0, 1, 2] }],
+    songs,
+    playlists: [{ name: 'Set', songs: [...songs.keys()] }],
   });
   await page.goto(`/playlist/${playlistIds[0]}`);
 }
@@ -48,6 +49,18 @@ async function expectRowOrder(page, titles) {
     for (let index = 1; index < boxes.length; index++) {
       expect(boxes[index].y).toBeGreaterThan(boxes[index - 1].y + MIN_ROW_HEIGHT);
     }
+  }).toPass({ timeout: 10000 });
+}
+
+/** Retries, because the list ignores a drag until it has measured its rows. */
+async function dragRowAbove(page, title, targetTitle) {
+  await expect(async () => {
+    const target = await control(page, 'img', `Drag ${targetTitle}`).boundingBox();
+    await control(page, 'img', `Drag ${title}`).hover();
+    await page.mouse.down();
+    await page.mouse.move(target.x + 20, target.y, { steps: 30 });
+    await page.mouse.up();
+    await expectRowOrder(page, [title, targetTitle]);
   }).toPass();
 }
 
@@ -148,13 +161,19 @@ test('songs are added to a new playlist in selection order', async ({ page }) =>
 
 test('dragging reorders a playlist', async ({ page }) => {
   await openPlaylist(page);
-  await control(page, 'img', 'Drag Ja-Da').hover();
-  const target = await control(page, 'img', 'Drag The Blue Room').boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + 20, target.y, { steps: 30 });
-  await expectRowOrder(page, ['Ja-Da', 'The Blue Room', 'El Choclo']);
-  await page.mouse.up();
+  await dragRowAbove(page, 'Ja-Da', 'The Blue Room');
   await expect(shownText(page, '1. Ja-Da')).toBeVisible();
+});
+
+test('a long playlist is reordered one page at a time', async ({ page }) => {
+  const songs = Array.from({ length: 53 }, (_, index) =>
+    plainSong('C', { title: `Tune ${index + 1}` })
+  );
+  await openPlaylist(page, songs);
+  await toggleSwitch(page, 'Drag to reorder');
+  await choose(page, '51–53');
+  await dragRowAbove(page, 'Tune 53', 'Tune 51');
+  await expect(shownText(page, '51. Tune 53')).toBeVisible();
 });
 
 test('the move buttons reorder a playlist', async ({ page }) => {

@@ -3,7 +3,7 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import BackHeader from '../components/common/BackHeader.js';
@@ -12,34 +12,22 @@ import EmptyState from '../components/common/EmptyState.js';
 import IconButton from '../components/common/IconButton.js';
 import Page from '../components/common/Page.js';
 import { useGoBack } from '../components/common/useGoBack.js';
-import { useFocusedEntries } from '../components/library/useFocusedEntries.js';
+import { useSongRows } from '../components/library/useSongRows.js';
 import AddSongsSheet from '../components/playlists/AddSongsSheet.js';
 import PlaylistMenu from '../components/playlists/PlaylistMenu.js';
 import SetList from '../components/playlists/SetList.js';
 import ShareSheet from '../components/share/ShareSheet.js';
 import { space } from '../constants/look.js';
-import { soundingKeyOf } from '../music/chart/songSettings.js';
 import { usePlaylists } from '../stores/hooks.js';
-import { getSongRows } from '../utils/songRows.js';
 
-const getPlaylistItems = ({ songIds, pinnedKeys }, entries) =>
-  getSongRows(entries, songIds).map((row, index) => ({
-    ...row,
-    index,
-    isPinned: row.id in pinnedKeys,
-    soundingKey: soundingKeyOf(row, entries.get(row.id).settings, pinnedKeys[row.id]),
-  }));
+const NO_SONG_IDS = [];
 
 export default function PlaylistScreen({ navigation, route }) {
   const { playlistId } = route.params;
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const entries = useFocusedEntries();
   const playlist = usePlaylists((state) => state.list.find(({ id }) => id === playlistId));
-  const items = useMemo(
-    () => (playlist ? getPlaylistItems(playlist, entries) : []),
-    [playlist, entries]
-  );
+  const rows = useSongRows(playlist?.songIds ?? NO_SONG_IDS);
   const [sheet, setSheet] = useState(null);
   const handleClose = () => setSheet(null);
   const handleOpen = useCallback(
@@ -68,12 +56,12 @@ export default function PlaylistScreen({ navigation, route }) {
   };
   return (
     <Page>
-      <BackHeader title={playlist.name} subtitle={t('common.songs', { count: items.length })}>
+      <BackHeader title={playlist.name} subtitle={t('common.songs', { count: rows.length })}>
         <IconButton
           bare
           icon={Share}
           label={t('playlists.share')}
-          disabled={!items.length}
+          disabled={!rows.length}
           onPress={() => setSheet('share')}
         />
         <IconButton
@@ -83,18 +71,18 @@ export default function PlaylistScreen({ navigation, route }) {
           onPress={() => setSheet('menu')}
         />
       </BackHeader>
-      {items.length ? (
+      {rows.length ? (
         <>
           <View style={styles.actions}>
             <Button
               icon={Maximize}
               label={t('playlists.onStage')}
-              onPress={() => handleOpen(items[0].id, { stage: 'true' })}
+              onPress={() => handleOpen(rows[0].id, { stage: 'true' })}
               style={styles.action}
             />
             <Button kind="secondary" style={styles.action} {...addButtonProps} />
           </View>
-          <SetList playlist={playlist} items={items} onOpen={handleOpen} />
+          <SetList playlist={playlist} rows={rows} onOpen={handleOpen} />
         </>
       ) : (
         <EmptyState

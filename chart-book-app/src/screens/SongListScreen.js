@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../components/common/Button.js';
 import IconButton from '../components/common/IconButton.js';
@@ -9,13 +9,11 @@ import TabHeader from '../components/common/TabHeader.js';
 import EmptyLibrary from '../components/library/EmptyLibrary.js';
 import LibraryAlerts from '../components/library/LibraryAlerts.js';
 import SongBrowser from '../components/library/SongBrowser.js';
-import { useFocusedEntries } from '../components/library/useFocusedEntries.js';
-import { getSongRows } from '../utils/songRows.js';
+import { useSongRows } from '../components/library/useSongRows.js';
 
 export default function SongListScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const entries = useFocusedEntries();
-  const count = useMemo(() => getSongRows(entries).length, [entries]);
+  const count = useSongRows().length;
   const handleFilter = useCallback(
     (playlistId) => navigation.setParams({ playlistId }),
     [navigation]
@@ -50,7 +48,6 @@ export default function SongListScreen({ navigation, route }) {
       <LibraryAlerts />
       {count ? (
         <SongBrowser
-          entries={entries}
           filter={route.params?.playlistId}
           onFilter={handleFilter}
           onOpen={handleOpen}

@@ -35,17 +35,22 @@ function buildSongRow({ id, record, editedAt, updatedAt }) {
       composer: `${surname} ${normalizedComposer}`,
       date: -Date.parse(editedAt ?? updatedAt),
     },
-    searchText: `${normalizedTitle} ${normalizedComposer} ${fold(style)}`,
+    searchText: [normalizedTitle, normalizedComposer, fold(style)].join(' '),
   };
 }
 
-const rowCache = new WeakMap();
+// By song id. A change to a song's settings or takes reuses its row.
+const rowCache = new Map();
 
 /** @returns {SongRow|null} Null for a deleted song, an exercise, or no entry at all. */
 export function getSongRow(entry) {
   if (!entry || entry.deleted) return null;
-  if (!rowCache.has(entry)) rowCache.set(entry, buildSongRow(entry));
-  return rowCache.get(entry);
+  const { id, record, editedAt } = entry;
+  const cached = rowCache.get(id);
+  if (cached && cached.record === record && cached.editedAt === editedAt) return cached.row;
+  const row = buildSongRow(entry);
+  rowCache.set(id, { record, editedAt, row });
+  return row;
 }
 
 /** Returns the rows for `ids` in that order, omitting ids that have no row. */
@@ -65,15 +70,13 @@ export const sortRows = (rows, order) =>
 export function searchRows(rows, searchInput) {
   const query = fold(searchInput);
   if (!query) return rows;
-  const words = query.split(/\s+/);
-  const prefixMatches = [];
-  const otherMatches = [];
-  for (const row of rows) {
-    if (!words.every((word) => row.searchText.includes(word))) continue;
-    const isPrefixMatch = row.searchText.startsWith(query) || row.sortKeys.title.startsWith(query);
-    (isPrefixMatch ? prefixMatches : otherMatches).push(row);
+  let matches = rows;
+  for (const word of query.split(/\s+/)) {
+    matches = matches.filter((row) => row.searchText.includes(word));
   }
-  return prefixMatches.concat(otherMatches);
+  const isPrefixMatch = (row) =>
+    row.searchText.startsWith(query) || row.sortKeys.title.startsWith(query);
+  return [...matches.filter(isPrefixMatch), ...matches.filter((row) => !isPrefixMatch(row))];
 }
 
 /** Returns the index of the first sorted row at or after `letter`, or else the last index. */

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/look.js';
 import { LIMITS } from '../../music/limits.js';
 import { useNotices, useSongs } from '../../stores/hooks.js';
+import { getSongRows } from '../../utils/songRows.js';
 import Button from '../common/Button.js';
 import ToolButton from '../common/ToolButton.js';
 import { useHardwareBack } from '../common/useHardwareBack.js';
@@ -14,12 +15,14 @@ import Words from '../common/Words.js';
 import AddToPlaylistSheet from '../playlists/AddToPlaylistSheet.js';
 import DeleteSongsDialog from './DeleteSongsDialog.js';
 
-/** Bulk actions for the selected `rows`. `onSelectAll` is omitted when every row is selected. */
-export default function SelectionBar({ rows, onSelectAll, onDone }) {
+/** Bulk actions for the song ids in `selection`. `onSelectAll` is omitted once all are selected. */
+export default function SelectionBar({ selection, onSelectAll, onDone }) {
   const { t } = useTranslation();
   const duplicateSongs = useSongs((state) => state.duplicateSongs);
   const showNotice = useNotices((state) => state.show);
   const [activeDialog, setActiveDialog] = useState(null);
+  const entries = useSongs((state) => state.entries);
+  const rows = getSongRows(entries, [...selection]);
   const ids = rows.map((row) => row.id);
   const count = ids.length;
   const handleClose = () => setActiveDialog(null);

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/look.js';
 import { usePlaylists, usePreferences } from '../../stores/hooks.js';
-import { findLetterIndex, getSongRows } from '../../utils/songRows.js';
+import { findLetterIndex } from '../../utils/songRows.js';
 import Button from '../common/Button.js';
 import ChipGroup from '../common/ChipGroup.js';
 import EmptyState from '../common/EmptyState.js';
@@ -24,7 +24,7 @@ const RECENT = 'recent';
 const ALPHABET_MIN_ROW_COUNT = 12;
 
 /** Song list with search, filters and selection. `filter` is a playlist id, RECENT or undefined. */
-function SongBrowser({ entries, filter, onFilter, onOpen }) {
+function SongBrowser({ filter, onFilter, onOpen }) {
   const { t } = useTranslation();
   const { isShort } = useScreenShape();
   const playlists = usePlaylists((state) => state.list);
@@ -37,7 +37,10 @@ function SongBrowser({ entries, filter, onFilter, onOpen }) {
 
   const playlist = playlists.find(({ id }) => id === filter);
   const isRecent = filter === RECENT;
-  const rows = useListedRows(entries, { isRecent, songIds: playlist?.songIds, sortBy, query });
+  const recentIds = usePreferences((state) => (isRecent ? state.recentSongIds : null));
+  const rows = useListedRows(
+    isRecent ? { songIds: recentIds, query } : { songIds: playlist?.songIds, sortBy, query }
+  );
   const hasAlphabet =
     rows.length >= ALPHABET_MIN_ROW_COUNT && sortBy !== 'date' && !isRecent && !query;
   const emptyStateKey = query ? 'noMatch' : isRecent ? 'noRecent' : 'emptyPlaylist';
@@ -128,7 +131,7 @@ function SongBrowser({ entries, filter, onFilter, onOpen }) {
       )}
       {selection && (
         <SelectionBar
-          rows={getSongRows(entries, [...selection])}
+          selection={selection}
           onSelectAll={
             rows.some(({ id }) => !selection.has(id)) &&
             (() => setSelection(new Set([...selection, ...rows.map(({ id }) => id)])))

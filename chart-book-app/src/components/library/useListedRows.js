@@ -1,17 +1,13 @@
 import { useMemo } from 'react';
-import { usePreferences } from '../../stores/hooks.js';
-import { getSongRows, searchRows, sortRows } from '../../utils/songRows.js';
+import { searchRows, sortRows } from '../../utils/songRows.js';
+import { useSongRows } from './useSongRows.js';
 
 /**
- * Returns the rows that match `query`: in recency order if `isRecent`, otherwise `songIds`
- * (default: all) sorted by `sortBy`.
+ * Returns the rows of `songIds` (default: all songs) that match `query`. Without `sortBy` they keep
+ * the order of `songIds`.
  */
-export function useListedRows(entries, { isRecent, songIds, sortBy, query }) {
-  const recentIds = usePreferences((state) => (isRecent ? state.recentSongIds : null));
-  const sortedRows = useMemo(
-    () =>
-      recentIds ? getSongRows(entries, recentIds) : sortRows(getSongRows(entries, songIds), sortBy),
-    [entries, recentIds, songIds, sortBy]
-  );
+export function useListedRows({ songIds, sortBy, query }) {
+  const rows = useSongRows(songIds);
+  const sortedRows = useMemo(() => (sortBy ? sortRows(rows, sortBy) : rows), [rows, sortBy]);
   return useMemo(() => searchRows(sortedRows, query), [sortedRows, query]);
 }

@@ -20,7 +20,7 @@ export default function AddSongsSheet({ playlist, onClose }) {
     const existingIds = new Set(playlist.songIds);
     return [...entries.keys()].filter((id) => !existingIds.has(id));
   }, [entries, playlist]);
-  const rows = useListedRows(entries, { songIds, sortBy: 'title', query });
+  const rows = useListedRows({ songIds, sortBy: 'title', query });
 
   async function handleAdd() {
     if (await addSongs(playlist.id, [...selection])) onClose();

@@ -3,6 +3,9 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { space } from '../../constants/look.js';
 
+// The library's default of 5 points cancels a fast drag before it activates.
+const MAX_ACTIVATION_OFFSET = 200;
+
 /** List reordered by dragging a DragHandle. Calls `onMove(fromIndex, toIndex)`. */
 export default function DragList({ items, renderItem, onMove }) {
   const scrollRef = useAnimatedRef();
@@ -20,6 +23,7 @@ export default function DragList({ items, renderItem, onMove }) {
         renderItem={renderItem}
         activeItemScale={1.02}
         dragActivationDelay={0}
+        dragActivationFailOffset={MAX_ACTIVATION_OFFSET}
         itemEntering={null}
         itemExiting={null}
         overDrag="vertical"

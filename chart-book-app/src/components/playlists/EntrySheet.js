@@ -9,39 +9,41 @@ import Rows from '../common/Rows.js';
 import Sheet from '../common/Sheet.js';
 import Words from '../common/Words.js';
 import MoveButtons from './MoveButtons.js';
+import { useEntryKey } from './useEntryKey.js';
 
 /** Edits the pinned key and the position of one playlist entry. */
-export default function EntrySheet({ playlistId, item, count, onMove, onClose }) {
+export default function EntrySheet({ playlistId, row, index, count, pinnedKey, onMove, onClose }) {
   const { t } = useTranslation();
   const { pinKey, removeSong } = usePlaylists();
+  const soundingKey = useEntryKey(row, pinnedKey);
 
   async function closeOnSuccess(savePromise) {
     if (await savePromise) onClose();
   }
 
-  const handlePin = (key) => closeOnSuccess(pinKey(playlistId, item.id, key));
+  const handlePin = (key) => closeOnSuccess(pinKey(playlistId, row.id, key));
 
   return (
-    <Sheet title={item.title} subtitle={item.detail} onClose={onClose}>
+    <Sheet title={row.title} subtitle={row.detail} onClose={onClose}>
       <Words look="secondary">{t('playlists.pinNote')}</Words>
       <KeyGrid
         label={t('playlists.pin')}
-        value={item.soundingKey}
+        value={soundingKey}
         detailOf={(key) =>
-          keyDistance(key, item.key) === 0 ? t('playlists.writtenKey') : undefined
+          keyDistance(key, row.key) === 0 ? t('playlists.writtenKey') : undefined
         }
         onChange={handlePin}
       />
-      <MoveButtons index={item.index} count={count} onMove={(index) => onMove(item.index, index)} />
+      <MoveButtons index={index} count={count} onMove={onMove} />
       <Rows>
-        {item.isPinned && (
+        {pinnedKey && (
           <Row icon={PinOff} label={t('playlists.unpin')} onPress={() => handlePin(null)} />
         )}
         <Row
           danger
           icon={ListX}
           label={t('playlists.removeSong')}
-          onPress={() => closeOnSuccess(removeSong(playlistId, item.id))}
+          onPress={() => closeOnSuccess(removeSong(playlistId, row.id))}
         />
       </Rows>
     </Sheet>

@@ -1,81 +1,75 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Pin from 'lucide-react-native/icons/pin';
-import { useCallback, useMemo, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../constants/look.js';
+import { space } from '../../constants/look.js';
 import { usePlaylists } from '../../stores/hooks.js';
-import KeyBadge from '../common/KeyBadge.js';
-import ListCard from '../common/ListCard.js';
-import Touchable from '../common/Touchable.js';
-import DragHandle from './DragHandle.js';
-import DragList from './DragList.js';
+import SwitchRow from '../common/SwitchRow.js';
+import EntryCard from './EntryCard.js';
 import EntrySheet from './EntrySheet.js';
-import PagePicker from './PagePicker.js';
+import PagedDragList from './PagedDragList.js';
 
-// The sortable list is not virtualized, so a long playlist is paginated.
-const PAGE_SIZE = 50;
+// Draggable rows are slow to mount, so a longer playlist is virtualized until reordering is enabled.
+const MAX_ALWAYS_DRAGGABLE_COUNT = 20;
+const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
-/** A playlist's songs in their order. */
-export default function SetList({ playlist, items, onOpen }) {
+/** The song `rows` of `playlist`, in playing order. */
+export default function SetList({ playlist: { id, songIds, pinnedKeys }, rows, onOpen }) {
   const { t } = useTranslation();
   const moveSong = usePlaylists((state) => state.moveSong);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [isReordering, setReordering] = useState(false);
   const [editedId, setEditedId] = useState(null);
-  const startIndex = Math.min(pageIndex, Math.floor((items.length - 1) / PAGE_SIZE)) * PAGE_SIZE;
-  const pageItems = useMemo(
-    () => items.slice(startIndex, startIndex + PAGE_SIZE),
-    [items, startIndex]
-  );
-  const editedItem = items.find(({ id }) => id === editedId);
+  const isLong = rows.length > MAX_ALWAYS_DRAGGABLE_COUNT;
+  const isDraggable = !isLong || isReordering;
+  const editedIndex = editedId ? rows.findIndex((row) => row.id === editedId) : -1;
 
   const handleMove = (fromIndex, toIndex) =>
-    moveSong(playlist.id, items[fromIndex].id, playlist.songIds.indexOf(items[toIndex].id));
+    moveSong(id, rows[fromIndex].id, songIds.indexOf(rows[toIndex].id));
 
   const renderItem = useCallback(
-    ({ item }) => (
-      <ListCard
-        title={t('playlists.numbered', { position: item.index + 1, title: item.title })}
-        label={item.title}
-        detail={item.detail}
-        before={<DragHandle name={item.title} />}
-        onPress={() => onOpen(item.id)}
-      >
-        <Touchable
-          label={t('playlists.entryOptions', { name: item.title })}
-          onPress={() => setEditedId(item.id)}
-          style={styles.options}
-        >
-          <KeyBadge songKey={item.soundingKey} icon={item.isPinned ? Pin : undefined} />
-          <EllipsisVertical color={colors.secondaryText} size={20} />
-        </Touchable>
-      </ListCard>
+    ({ item, index }) => (
+      <EntryCard
+        row={item}
+        index={index}
+        pinnedKey={pinnedKeys[item.id]}
+        isDraggable={isDraggable}
+        onOpen={onOpen}
+        onEdit={setEditedId}
+      />
     ),
-    [t, onOpen]
+    [pinnedKeys, isDraggable, onOpen]
   );
 
   return (
     <>
-      {items.length > PAGE_SIZE && (
-        <PagePicker
-          startIndex={startIndex}
-          pageSize={PAGE_SIZE}
-          itemCount={items.length}
-          onChange={setPageIndex}
+      {isLong && (
+        <SwitchRow
+          icon={ArrowUpDown}
+          label={t('playlists.reorder')}
+          value={isReordering}
+          onChange={setReordering}
+          style={styles.reorderSwitch}
         />
       )}
-      <DragList
-        key={startIndex}
-        items={pageItems}
-        renderItem={renderItem}
-        onMove={(fromIndex, toIndex) => handleMove(startIndex + fromIndex, startIndex + toIndex)}
-      />
-      {editedItem && (
+      {isDraggable ? (
+        <PagedDragList items={rows} renderItem={renderItem} onMove={handleMove} />
+      ) : (
+        <FlashList
+          data={rows}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
+          contentContainerStyle={styles.listContent}
+        />
+      )}
+      {editedIndex >= 0 && (
         <EntrySheet
-          playlistId={playlist.id}
-          item={editedItem}
-          count={items.length}
-          onMove={handleMove}
+          playlistId={id}
+          row={rows[editedIndex]}
+          index={editedIndex}
+          count={rows.length}
+          pinnedKey={pinnedKeys[editedId]}
+          onMove={(toIndex) => handleMove(editedIndex, toIndex)}
           onClose={() => setEditedId(null)}
         />
       )}
@@ -84,12 +78,6 @@ export default function SetList({ playlist, items, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  options: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: space.sm,
-    paddingRight: space.xs,
-  },
+  reorderSwitch: { marginHorizontal: space.md, marginTop: space.sm },
+  listContent: { padding: space.md },
 });

@@ -33,6 +33,7 @@ export default {
   onStage: 'On stage',
   numbered: '{{position}}. {{title}}',
   drag: 'Drag {{name}}',
+  reorder: 'Drag to reorder',
   pages: 'Part of the playlist',
   page: '{{first}}–{{last}}',
   position: '{{position, number}} of {{total, number}}',
