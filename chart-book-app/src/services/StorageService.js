@@ -1,4 +1,4 @@
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 // Each collection and its number of buckets, in the order they are written: where a write stops
 // half way, songs are there before any playlist that names them.
