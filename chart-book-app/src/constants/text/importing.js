@@ -83,6 +83,8 @@ export default {
     importMore: 'Import more',
   },
   reasons: {
+    ambiguousBreak:
+      'A line break in the link makes this chart unclear. Ask the sender for it as a file.',
     badBeats: 'A bar has chords out of order, or on a beat that its meter does not have.',
     badKey: 'The key should be a note such as Bb, with - or m after it for minor.',
     badMeter: '“{{found}}” is not a time signature that Shedbook has.',

@@ -3,6 +3,9 @@ import { decodeXML } from 'entities/decode';
 /** Stands where the lines of a wrapped link were joined. It is no character, so no text has it. */
 export const JOIN = '\uffff';
 
+/** Marks a join that may or may not have replaced a space. */
+export const AMBIGUOUS_JOIN = JOIN + JOIN;
+
 export const withoutJoins = (text) => (text.includes(JOIN) ? text.replaceAll(JOIN, '') : text);
 
 const upTo = (text, end) => (end < 0 ? text : text.slice(0, end));
@@ -54,22 +57,29 @@ function withoutWhatFollows(link) {
 
 const MIN_WRAP_WIDTH = 60;
 const MAX_WRAP_WIDTH = 100;
+const MAX_AMBIGUOUS_BREAK_COUNT = 2;
 
 /**
- * True if a mail program broke `lines` between words, which deletes the space at each break. Then
- * their lengths vary, and the first word of each line would not have fitted on the line before.
+ * Returns the separator that restores the line breaks in `lines`. Word wrapping deletes a space at
+ * each break, where the next word would have exceeded the margin. Column wrapping deletes nothing
+ * and gives lines of equal width. One or two breaks can fit both descriptions.
  */
-function isWordWrapped(lines, startColumn) {
+function getLineSeparator(lines, startColumn) {
   const brokenLines = lines.slice(0, -1);
   const widths = brokenLines.map((line, index) => line.length + (index === 0 ? startColumn : 0));
-  const maxWidth = widths.reduce((max, width) => Math.max(max, width), 0);
-  return (
-    maxWidth >= MIN_WRAP_WIDTH &&
-    maxWidth <= MAX_WRAP_WIDTH &&
-    widths.some((width) => width < maxWidth) &&
+  // A line without a space is a single word, which word wrapping lets exceed the margin.
+  const margin = widths
+    .filter((_, index) => lines[index].includes(' '))
+    .reduce((max, width) => Math.max(max, width), MIN_WRAP_WIDTH);
+  const fitsWordWrap =
+    margin <= MAX_WRAP_WIDTH &&
     !brokenLines.every((line) => line.endsWith(' ')) &&
-    widths.every((width, index) => width + lines[index + 1].search(/ |$/) >= maxWidth)
-  );
+    widths.every((width, index) => width + lines[index + 1].search(/ |$/) >= margin);
+  if (!fitsWordWrap) return JOIN;
+  const fitsColumnWrap =
+    widths.every((width) => width === widths[0]) && lines.at(-1).length <= widths[0];
+  if (!fitsColumnWrap) return ' ';
+  return brokenLines.length <= MAX_AMBIGUOUS_BREAK_COUNT ? AMBIGUOUS_JOIN : JOIN;
 }
 
 const isChartLine = (line) => /[=|\]}]|Z *$/.test(line);
@@ -86,7 +96,7 @@ function joinPlainLines(text, quoteMarks, startColumn) {
     (line, index) => index > lastChartIndex && SALUTATION.test(line.split(' ', 1)[0])
   );
   const linkLines = upTo(lines, greetingIndex);
-  return linkLines.join(isWordWrapped(linkLines, startColumn) ? ' ' : JOIN);
+  return linkLines.join(getLineSeparator(linkLines, startColumn));
 }
 
 function unwrap(lead, text) {

@@ -67,3 +67,15 @@ test('a truncated shedbook:// link never yields a shortened song', () => {
     assert.equal(failures.length, 1);
   }
 });
+
+test('word wrapping is undone when a word exceeds the margin', () => {
+  const chart = `[${Array(30).fill('C^7,').join('|')}Z`;
+  const [{ song }] = readCharts(`irealbook://Tune=Doe Jane=Medium\nSwing=C=n=${chart}`).songs;
+  assert.equal(song.styleLabel, 'Medium Swing');
+});
+
+test('a single line break that allows two different charts is rejected', () => {
+  const link =
+    'irealbook://Tune=Doe Jane=Medium Swing=C=n=[T44C   |F   |E7   |A-   |D-7\nG7 |C   Z';
+  assert.deepEqual(readCharts(link).failures, [{ code: 'ambiguousBreak', title: 'Tune' }]);
+});
