@@ -1,13 +1,13 @@
 import { plainSong } from '../chart-book-app/test/fakes/songs.js';
 import { openChart } from './support/book.js';
-import { button, press, pressEach } from './support/controls.js';
+import { button, choose, press, pressEach } from './support/controls.js';
 import { getCards, readTablatures } from './support/diagrams.js';
 import { expect, test } from './support/fixtures.js';
 
-async function disconnectNetwork(page) {
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
-}
+// A chart may still be preloading its samples when the network is disconnected.
+test.use({ expectedConsole: /ERR_INTERNET_DISCONNECTED/ });
+
+const disconnectNetwork = (page) => page.context().setOffline(true);
 
 test('a locked strip previews two chords and unlocks on the chart, offline', async ({ page }) => {
   await openChart(page, plainSong('C|A-|D-|G7'), { showDiagrams: true });
@@ -31,6 +31,7 @@ test('Lookup previews the piano and scales packs and unlocks them, offline', asy
 test('unlocking a style offline returns to the style picker', async ({ page }) => {
   await openChart(page, plainSong('C|G7'));
   await pressEach(page, 'Show player controls', 'Style: Medium Swing');
+  await choose(page, 'Extra Jazz');
   await disconnectNetwork(page);
   await pressEach(page, 'Organ Trio, locked', 'Unlock free: Extra jazz styles');
   await expect(page.getByRole('dialog').getByRole('radio', { name: 'Organ Trio' })).toBeVisible();

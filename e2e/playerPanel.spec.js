@@ -84,6 +84,7 @@ test('playback starts at a tapped bar, and resumes there after a pause', async (
 test('a locked style opens Add-ons, and is selectable once unlocked', async ({ page }) => {
   await openChart(page, SONG);
   await pressEach(page, 'Show player controls', 'Style: Medium Swing');
+  await choose(page, 'Extra Jazz');
   await expect(page.getByRole('button', { name: /, locked$/ })).toHaveCount(8);
   await press(page, 'Stride, locked');
   await page.getByRole('button', { name: /^Unlock.*jazz/i }).click();

@@ -15,7 +15,7 @@ export default function Tile({ label, text = label, detail, icon: Icon, chosen, 
       {...rest}
     >
       {Icon && <Icon color={chosen ? ink : colors.violetText} size={22} />}
-      <Words look="strong" color={ink} style={styles.text}>
+      <Words look="strong" maxFontSizeMultiplier={1.3} color={ink} style={styles.text}>
         {text}
       </Words>
       {detail ? (

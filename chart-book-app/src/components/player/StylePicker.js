@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/look.js';
 import { STYLES, styleById } from '../../music/band/styles.js';
 import { usePlayer } from '../../stores/hooks.js';
@@ -17,12 +18,30 @@ export default function StylePicker({ value, onChange, onClose }) {
   const { t } = useTranslation();
   const endPreviews = usePlayer((state) => state.endPreviews);
   const [onlyGenre, setOnlyGenre] = useState(null);
-  const list = useRef(null);
   const current = styleById(value);
   useFocusEffect(useCallback(() => endPreviews, [endPreviews]));
 
-  const scrollHere = ({ nativeEvent }) =>
-    list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  const listedStyles = useMemo(
+    () => STYLES.filter(({ genre }) => !onlyGenre || genre === onlyGenre),
+    [onlyGenre]
+  );
+
+  const renderItem = ({ item, index }) => (
+    <View style={styles.item}>
+      {item.genre !== listedStyles[index - 1]?.genre && (
+        <Words
+          look="strong"
+          role="heading"
+          aria-level={2}
+          color={colors.gold}
+          style={styles.heading}
+        >
+          {item.genre}
+        </Words>
+      )}
+      <StyleRow bandStyle={item} isChosen={item === current} onChoose={onChange} />
+    </View>
+  );
 
   return (
     <Sheet holdsList title={t('player.style.title')} subtitle={current.name} onClose={onClose}>
@@ -36,34 +55,19 @@ export default function StylePicker({ value, onChange, onClose }) {
         value={onlyGenre}
         onChange={setOnlyGenre}
       />
-      <ScrollView key={onlyGenre} ref={list} contentContainerStyle={styles.list}>
-        {(onlyGenre ? [onlyGenre] : GENRES).map((genre) => (
-          <View
-            key={genre}
-            role="group"
-            aria-label={genre}
-            onLayout={genre === current.genre ? scrollHere : undefined}
-            style={styles.genre}
-          >
-            <Words look="strong" role="heading" aria-level={2} color={colors.gold}>
-              {genre}
-            </Words>
-            {STYLES.filter((style) => style.genre === genre).map((style) => (
-              <StyleRow
-                key={style.id}
-                bandStyle={style}
-                isChosen={style === current}
-                onChoose={onChange}
-              />
-            ))}
-          </View>
-        ))}
-      </ScrollView>
+      <FlashList
+        key={onlyGenre}
+        data={listedStyles}
+        initialScrollIndex={
+          onlyGenre ? 0 : STYLES.findIndex(({ genre }) => genre === current.genre)
+        }
+        renderItem={renderItem}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.md },
-  genre: { gap: space.sm },
+  item: { gap: space.sm, paddingBottom: space.sm },
+  heading: { marginTop: space.xs },
 });

@@ -55,7 +55,7 @@ body { margin: 0; background: #fff; }
 section { break-inside: avoid; }
 section + section { break-before: page; }
 svg { display: block; width: 100%; }
-@media screen { section { max-width: 800px; margin: auto; } }
+@media screen { section { max-width: 800px; margin: auto; content-visibility: auto; contain-intrinsic-size: auto 1100px; } }
 </style></head><body>\n`;
 
 function* contentsParts(book) {
