@@ -11,6 +11,7 @@ const GROUND = `linear-gradient(150deg, ${colors.violet}, ${colors.page} 110%)`;
 const ICONS = [
   { name: 'icon.png', size: 1024, ground: GROUND, scale: 1 },
   { name: 'favicon.png', size: 48, ground: GROUND, scale: 1.15 },
+  { name: '../public/icon-512.png', size: 512, ground: GROUND, scale: 1 },
   { name: 'adaptive-icon.png', size: 1024, ground: 'none', scale: 0.68 },
   { name: 'splash-icon.png', size: 512, ground: 'none', scale: 0.8 },
 ];

@@ -13,7 +13,7 @@ import {
   waitForSilence,
   waitForSound,
 } from './support/audioCapture.js';
-import { VIEWPORTS } from './support/chromium.js';
+import { VIEWPORTS, openIsolatedPage } from './support/chromium.js';
 import {
   button,
   choose,
@@ -142,7 +142,7 @@ async function runTeacherJourney(page) {
   await expect(shownText(page, 'Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
-  const studentPage = await page.context().browser().newPage();
+  const studentPage = await openIsolatedPage(page.context().browser());
   await studentPage.goto('/');
   await importAndOpenSong(studentPage, `For Tuesday: ${link} Enjoy!`);
   await expectMeasure(studentPage, 1, 'D minor seven, G seven');

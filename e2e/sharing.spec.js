@@ -3,6 +3,7 @@ import { readCharts } from '../chart-book-app/src/music/formats/readCharts.js';
 import { readRecord } from '../chart-book-app/src/music/formats/record.js';
 import { BLUES_IN_F, plainSong } from '../chart-book-app/test/fakes/songs.js';
 import { openChart, seedBook } from './support/book.js';
+import { openIsolatedPage } from './support/chromium.js';
 import { press, pressEach, shownText } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { expectMeasure } from './support/measures.js';
@@ -46,7 +47,7 @@ test("a copied link imports on another device in the sender's key", async ({ pag
   await expect(shownText(page, 'Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
-  const recipientPage = await browser.newPage();
+  const recipientPage = await openIsolatedPage(browser);
   await recipientPage.goto('/import');
   await recipientPage.evaluate((text) => navigator.clipboard.writeText(text), link);
   await pressEach(recipientPage, 'Paste from clipboard', 'Import all', 'Open song');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clientOf } from '../../backend/test/support/client.js';
 import { createDeployment } from '../../backend/test/support/deployment.js';
 import { BLUES_IN_F, plainSong } from '../../chart-book-app/test/fakes/songs.js';
+import { openIsolatedPage } from './chromium.js';
 import { test as base } from './fixtures.js';
 
 /** Chromium logs every request that fails or has an error status. */
@@ -59,7 +60,7 @@ export const test = base.extend({
 
   /** A page in a second browser profile, with empty storage. */
   async secondPage({ browser }, run) {
-    const page = await browser.newPage();
+    const page = await openIsolatedPage(browser);
     await run(page);
     await page.close();
   },

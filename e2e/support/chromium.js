@@ -52,3 +52,14 @@ export const launchOptions = (...moreArgs) => ({
     ...moreArgs,
   ],
 });
+
+/** Stops the app from precaching 50 MB in a new browser context. `target` is a page or a context. */
+export const disableServiceWorker = (target) =>
+  target.addInitScript(() => delete Navigator.prototype.serviceWorker);
+
+/** Opens a page with its own empty storage, as on another device. */
+export async function openIsolatedPage(browser, options) {
+  const page = await browser.newPage(options);
+  await disableServiceWorker(page);
+  return page;
+}

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { disableServiceWorker } from './chromium.js';
 
 export { expect };
 
@@ -6,6 +7,11 @@ export { expect };
 export const test = base.extend({
   /** A pattern for what a test provokes on purpose. */
   expectedConsole: [null, { option: true }],
+
+  context: async ({ context }, run) => {
+    await disableServiceWorker(context);
+    await run(context);
+  },
 
   cleanConsole: [
     async ({ context, expectedConsole }, run) => {
