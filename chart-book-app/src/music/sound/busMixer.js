@@ -1,6 +1,8 @@
 import { SEATS } from './balance.js';
 import { BLOCK_FRAMES } from './frames.js';
 
+// Waves and buses hold packed frame pairs (see PAIR_SCALE), so an index is half a frame number.
+
 /** Fractional bits that a ramping gain has beyond GAIN_BITS. */
 const RAMP_BITS = 12;
 
@@ -11,16 +13,22 @@ function getEnvelope({ start, crest, stop, fade }, frame) {
   return level * level;
 }
 
+const getWaveOffset = (voice, block) => (block - voice.start) >> 1;
+
+const getBlockGain = (voice, block) => (voice.gain * getEnvelope(voice, block)) | 0;
+
 /** Adds `voice` from `startFrame` to `endFrame`, along a linear segment of its envelope. */
 function addRamp(bus, block, voice, startFrame, endFrame) {
   const rampBits = RAMP_BITS;
-  const { samples } = voice.wave;
+  const { pairs } = voice.wave;
+  const offset = getWaveOffset(voice, block);
+  const startIndex = (startFrame - block) >> 1;
+  const endIndex = (endFrame - block) >> 1;
   const scale = voice.gain * (1 << rampBits);
   let gain = (getEnvelope(voice, startFrame) * scale) | 0;
-  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / (endFrame - startFrame)) | 0;
-  const offset = block - voice.start;
-  for (let i = startFrame - block, end = endFrame - block; i < end; i++) {
-    bus[i] += samples[offset + i] * (gain >> rampBits);
+  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / (endIndex - startIndex)) | 0;
+  for (let i = startIndex; i < endIndex; i++) {
+    bus[i] += pairs[offset + i] * (gain >> rampBits);
     gain += slope;
   }
 }
@@ -34,43 +42,44 @@ function addEnvelopedVoice(bus, block, voice) {
   if (breakpoint < endFrame) addRamp(bus, block, voice, breakpoint, endFrame);
 }
 
-function addOneVoice(bus, block, { wave, gain, start }) {
-  const { samples } = wave;
-  const offset = block - start;
-  for (let i = 0, end = BLOCK_FRAMES; i < end; i++) bus[i] += samples[offset + i] * gain;
+function addOneVoice(bus, block, voice) {
+  const { pairs } = voice.wave;
+  const offset = getWaveOffset(voice, block);
+  const gain = getBlockGain(voice, block);
+  for (let i = 0, end = bus.length; i < end; i++) bus[i] += pairs[offset + i] * gain;
 }
 
 function addTwoVoices(bus, block, a, b) {
-  const samplesA = a.wave.samples;
-  const samplesB = b.wave.samples;
-  const offsetA = block - a.start;
-  const offsetB = block - b.start;
-  const gainA = a.gain;
-  const gainB = b.gain;
-  for (let i = 0, end = BLOCK_FRAMES; i < end; i++) {
-    bus[i] += samplesA[offsetA + i] * gainA + samplesB[offsetB + i] * gainB;
+  const pairsA = a.wave.pairs;
+  const pairsB = b.wave.pairs;
+  const offsetA = getWaveOffset(a, block);
+  const offsetB = getWaveOffset(b, block);
+  const gainA = getBlockGain(a, block);
+  const gainB = getBlockGain(b, block);
+  for (let i = 0, end = bus.length; i < end; i++) {
+    bus[i] += pairsA[offsetA + i] * gainA + pairsB[offsetB + i] * gainB;
   }
 }
 
 function addFourVoices(bus, block, a, b, c, d) {
-  const samplesA = a.wave.samples;
-  const samplesB = b.wave.samples;
-  const samplesC = c.wave.samples;
-  const samplesD = d.wave.samples;
-  const offsetA = block - a.start;
-  const offsetB = block - b.start;
-  const offsetC = block - c.start;
-  const offsetD = block - d.start;
-  const gainA = a.gain;
-  const gainB = b.gain;
-  const gainC = c.gain;
-  const gainD = d.gain;
-  for (let i = 0, end = BLOCK_FRAMES; i < end; i++) {
+  const pairsA = a.wave.pairs;
+  const pairsB = b.wave.pairs;
+  const pairsC = c.wave.pairs;
+  const pairsD = d.wave.pairs;
+  const offsetA = getWaveOffset(a, block);
+  const offsetB = getWaveOffset(b, block);
+  const offsetC = getWaveOffset(c, block);
+  const offsetD = getWaveOffset(d, block);
+  const gainA = getBlockGain(a, block);
+  const gainB = getBlockGain(b, block);
+  const gainC = getBlockGain(c, block);
+  const gainD = getBlockGain(d, block);
+  for (let i = 0, end = bus.length; i < end; i++) {
     bus[i] +=
-      samplesA[offsetA + i] * gainA +
-      samplesB[offsetB + i] * gainB +
-      samplesC[offsetC + i] * gainC +
-      samplesD[offsetD + i] * gainD;
+      pairsA[offsetA + i] * gainA +
+      pairsB[offsetB + i] * gainB +
+      pairsC[offsetC + i] * gainC +
+      pairsD[offsetD + i] * gainD;
   }
 }
 
@@ -83,18 +92,24 @@ function addConstantVoices(bus, block, voices) {
   if (voices.length > 0) addOneVoice(bus, block, voices.pop());
 }
 
-/** `buses` holds one block of mono samples for each pan position. */
+function hasConstantGain({ crest, stop, end, hasSteppedFade }, block) {
+  const blockEnd = block + BLOCK_FRAMES;
+  return crest <= block && end >= blockEnd && (stop >= blockEnd || hasSteppedFade);
+}
+
+/** `buses` holds one block of mono frame pairs for each pan position. */
 export function createBusMixer() {
-  const buses = Object.values(SEATS).map(() => new Int32Array(BLOCK_FRAMES));
+  const buses = Object.values(SEATS).map(() => new Float64Array(BLOCK_FRAMES / 2));
   const constantVoicesByBus = buses.map(() => []);
 
-  /** Fills `buses` for the block that starts at frame `block`. All `voices` must overlap it. */
+  /**
+   * Fills `buses` for the block that starts at frame `block`. All `voices` must overlap it. Their
+   * order affects floating-point rounding, so it must not depend on the span being rendered.
+   */
   function sumVoices(voices, block) {
     for (const bus of buses) bus.fill(0);
-    const blockEnd = block + BLOCK_FRAMES;
     for (const voice of voices) {
-      const isConstant = voice.crest <= block && voice.stop >= blockEnd && voice.end >= blockEnd;
-      if (isConstant) constantVoicesByBus[voice.seat].push(voice);
+      if (hasConstantGain(voice, block)) constantVoicesByBus[voice.seat].push(voice);
       else addEnvelopedVoice(buses[voice.seat], block, voice);
     }
     buses.forEach((bus, index) => addConstantVoices(bus, block, constantVoicesByBus[index]));

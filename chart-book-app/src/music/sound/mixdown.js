@@ -1,4 +1,4 @@
-import { BLOCK_FRAMES, GAIN_BITS } from './frames.js';
+import { BLOCK_FRAMES, GAIN_BITS, PAIR_SCALE } from './frames.js';
 import { REVERB_FRACTION_BITS } from './reverb.js';
 
 /** The soft clipper is linear up to -4 dBFS and approaches -1.5 dBFS. */
@@ -32,6 +32,7 @@ export function createStereoMixer(buses, reverb) {
     const reverbRight = wetRightSamples;
     const output = packedFrames;
     const gainBits = GAIN_BITS;
+    const inversePairScale = 1 / PAIR_SCALE;
     const maxLinear = CLIP_KNEE;
     const minLinear = -CLIP_KNEE;
 
@@ -42,22 +43,37 @@ export function createStereoMixer(buses, reverb) {
     for (let group = 1, i = 0, end = output.length; i < end; group++) {
       const slopeLeft = ((reverbLeft[group] << wetShift) - wetLeft) >> 2;
       const slopeRight = ((reverbRight[group] << wetShift) - wetRight) >> 2;
-      for (const groupEnd = i + 4; i < groupEnd; i++) {
-        const farLeft = farLeftBus[i];
-        const nearLeft = leftBus[i];
-        const nearRight = rightBus[i];
-        const farRight = farRightBus[i];
-        const send = farLeft + nearLeft + nearRight + farRight;
-        reverbInput[i] = send >> gainBits;
-        const mid = send + centreBus[i];
-        // The far buses are 7 dB louder on their own side, and the near buses 2 dB.
-        const side = ((farLeft - farRight) * 3 + nearLeft - nearRight) >> 3;
+      for (const groupEnd = i + 4; i < groupEnd; i += 2) {
+        const pairIndex = i >> 1;
+        const farLeft = farLeftBus[pairIndex];
+        const nearLeft = leftBus[pairIndex];
+        const nearRight = rightBus[pairIndex];
+        const farRight = farRightBus[pairIndex];
+        const sendPair = farLeft + nearLeft + nearRight + farRight;
+        const midPair = sendPair + centreBus[pairIndex];
+        // In eighths. The far buses are 7 dB louder on their own side, and the near buses 2 dB.
+        const sidePair = (farLeft - farRight) * 3 + nearLeft - nearRight;
+        reverbInput[i] = sendPair >> gainBits;
+        reverbInput[i + 1] = (sendPair * inversePairScale) >> gainBits;
 
+        // The two frames are written out, because a call or a loop here slows the whole renderer.
+        let mid = midPair | 0;
+        let side = sidePair >> 3;
         let left = (mid + side + wetLeft) >> gainBits;
         let right = (mid - side + wetRight) >> gainBits;
         if (left > maxLinear || left < minLinear) left = applySoftClip(left);
         if (right > maxLinear || right < minLinear) right = applySoftClip(right);
         output[i] = (right << 16) | (left & 0xffff);
+        wetLeft += slopeLeft;
+        wetRight += slopeRight;
+
+        mid = (midPair * inversePairScale) | 0;
+        side = (sidePair * inversePairScale) >> 3;
+        left = (mid + side + wetLeft) >> gainBits;
+        right = (mid - side + wetRight) >> gainBits;
+        if (left > maxLinear || left < minLinear) left = applySoftClip(left);
+        if (right > maxLinear || right < minLinear) right = applySoftClip(right);
+        output[i + 1] = (right << 16) | (left & 0xffff);
         wetLeft += slopeLeft;
         wetRight += slopeRight;
       }

@@ -18,13 +18,13 @@ const PREPARED_FRAMES = toFrames(0.25);
 
 const blockStart = (frame) => Math.floor(frame / BLOCK_FRAMES) * BLOCK_FRAMES;
 
-/** In place, so that mixing a block allocates nothing. */
+/** Filters `voices` in place and in order, so that mixing a block allocates nothing. */
 function removeEndedVoices(voices, frame) {
-  for (let index = voices.length - 1; index >= 0; index--) {
-    if (voices[index].end > frame) continue;
-    voices[index] = voices[voices.length - 1];
-    voices.pop();
+  let keptCount = 0;
+  for (const voice of voices) {
+    if (voice.end > frame) voices[keptCount++] = voice;
   }
+  while (voices.length > keptCount) voices.pop();
 }
 
 /** Turns notes into 16-bit stereo, with the clips that `bank` holds at the time. */

@@ -2,7 +2,7 @@ import { SOUNDS } from '../band/sounds.js';
 import { gainOf, volumeOf } from './balance.js';
 import { DRUMS_BY_KEY } from './drumKit.js';
 import { getMaxDrumSeconds, playDrum } from './drumVoices.js';
-import { BLOCK_FRAMES, SAMPLE_RATE, toFrames } from './frames.js';
+import { BLOCK_FRAMES, SAMPLE_RATE, roundUpFrames, toFrames } from './frames.js';
 import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
 
 /**
@@ -20,30 +20,37 @@ import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
  * @property {import('./wave.js').Wave} wave
  * @property {number} gain
  * @property {number} seat
- * @property {number} start
+ * @property {number} start Always even, so that its frame pairs align with those of a bus.
  * @property {number} crest Where it reaches its full level.
  * @property {number} stop Where it begins to fade.
  * @property {number} fade The length of that fade.
+ * @property {boolean} hasSteppedFade Whether the fade changes gain only once per block.
  * @property {number} end Where the fade or the wave runs out.
  */
 
+/** Drums are noise-like, so a fade at least this long can change gain once per block inaudibly. */
+const MIN_STEPPED_FADE_SECONDS = 0.3;
+
+const isStroke = (note) => SOUNDS[note.sound].family === 'kit';
+
 function createVoice(note, { wave, decibels, seat, rise, hold, release }, volume) {
-  const start = toFrames(note.time);
-  const stop = toFrames(note.time + hold);
+  const isDrum = isStroke(note);
+  const start = roundUpFrames(toFrames(note.time), 2);
+  // A later note sets a drum's `hold`. Rounding it up keeps that note from affecting earlier frames.
+  const stop = roundUpFrames(toFrames(note.time + hold), isDrum ? BLOCK_FRAMES : 2);
   const fade = toFrames(release);
   return {
     wave,
     gain: gainOf(note.velocity, decibels + (note.gainDb ?? 0), volume * wave.clip.gain),
     seat,
     start,
-    crest: toFrames(note.time + rise),
+    crest: roundUpFrames(toFrames(note.time + rise), 2),
     stop,
     fade,
+    hasSteppedFade: isDrum && release >= MIN_STEPPED_FADE_SECONDS,
     end: Math.min(stop + fade, start + wave.length) | 0,
   };
 }
-
-const isStroke = (note) => SOUNDS[note.sound].family === 'kit';
 
 /** @returns {Voice[]} Those that sound between two frames, in the order in which they start. */
 export function voicesBetween(notes, from, to, mixer, sources) {

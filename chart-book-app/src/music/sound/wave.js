@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from './frames.js';
+import { PAIR_SCALE, SAMPLE_RATE, roundUpFrames } from './frames.js';
 
 /**
  * @typedef {object} Shading How a clip is played.
@@ -10,15 +10,11 @@ import { SAMPLE_RATE } from './frames.js';
 
 /**
  * @typedef {object} Wave A shaded clip at the output rate, worked out only as far as it was played.
- * @property {Int16Array} samples
+ * @property {Float64Array} pairs Packed frame pairs: see PAIR_SCALE.
  * @property {number} filled
  * @property {number} length MAX_FRAMES for a sound that sustains.
  */
 
-const PHASE_BITS = 20;
-const PHASE_MASK = (1 << PHASE_BITS) - 1;
-const FRACTION_BITS = 11;
-const LEVEL_BITS = 29;
 const STRETCH_FRAMES = 256;
 const QUIET_DECAYS = 7;
 
@@ -39,14 +35,14 @@ export function createWave({ clip, semitones, cutoff = Infinity, decay = Infinit
   const repeats = clip.loopFrames ? QUIET_DECAYS / Math.log(1 / clip.loopGain) : 0;
   const clipFrames = clip.samples.length + repeats * clip.loopFrames;
   return {
-    samples: new Int16Array(0),
+    pairs: new Float64Array(0),
     filled: 0,
     length: toFrameCount(Math.min(clipFrames / speed, QUIET_DECAYS * decay * SAMPLE_RATE)),
     clip,
-    step: Math.round(speed * (1 << PHASE_BITS)),
-    openness: Math.round((1 - Math.exp((-2 * Math.PI * cutoff) / SAMPLE_RATE)) * (1 << 12)),
-    decayFrames: toFrameCount(decay * SAMPLE_RATE),
-    dulled: 0,
+    speed,
+    filterPole: Math.exp((-2 * Math.PI * cutoff) / SAMPLE_RATE),
+    decayPerSample: Math.exp(-1 / (decay * SAMPLE_RATE * speed)),
+    lastOutput: 0,
   };
 }
 
@@ -65,67 +61,58 @@ function excerpt({ samples, loopFrames, loopGain }, from, count) {
   return part;
 }
 
-const levelAt = (wave, frame) =>
-  (WAVE_HEADROOM * Math.exp(-frame / wave.decayFrames) * (1 << LEVEL_BITS)) | 0;
-
-/** Resamples, dulls and damps the next stretch, in whole numbers with two spare bits. */
+/** Appends STRETCH_FRAMES frames to `wave`: decayed, resampled, then low-pass filtered. */
 function fillStretch(wave) {
-  const { samples, filled, step, openness } = wave;
-  const position = (filled * step) / (1 << PHASE_BITS);
-  const reach = Math.ceil((STRETCH_FRAMES * step) / (1 << PHASE_BITS)) + 4;
-  const source = excerpt(wave.clip, Math.floor(position) - 1, reach);
+  const { pairs, filled, speed, filterPole, decayPerSample } = wave;
+  const position = filled * speed;
+  const firstIndex = Math.floor(position) - 1;
+  const source = excerpt(wave.clip, firstIndex, Math.ceil(STRETCH_FRAMES * speed) + 4);
   const end = filled + STRETCH_FRAMES;
+  // An interpreter reads locals faster than module bindings.
+  const pairScale = PAIR_SCALE;
 
-  let level = levelAt(wave, filled);
-  const slope = ((levelAt(wave, end) - level) / STRETCH_FRAMES) | 0;
-  let phase = (filled * step) & PHASE_MASK;
-  let { dulled } = wave;
-  // An interpreter reads locals faster than module bindings, and folds no constants.
-  const phaseUnit = 1 << PHASE_BITS;
-  const fractionBits = FRACTION_BITS;
-  const fractionShift = PHASE_BITS - FRACTION_BITS;
-  const levelShift = LEVEL_BITS - 13;
+  // `level` includes the filter's input gain.
+  let level = WAVE_HEADROOM * (1 - filterPole) * decayPerSample ** (firstIndex + 2);
+  let output = wave.lastOutput;
 
-  // A Catmull-Rom spline from `current` to `next`. Its coefficients are doubled to stay integers.
-  let current = source[0];
-  let next = source[1];
-  let afterNext = source[2];
+  // A Catmull-Rom spline from `current` to `next`.
+  let current = source[0] * level;
+  let next = source[1] * level;
+  let afterNext = source[2] * level;
   let sourceIndex = 3;
   let linear = 0;
   let quadratic = 0;
   let cubic = 0;
-  // One extra unit of phase makes the first frame load the coefficients.
-  phase += phaseUnit;
+  // The phase starts at 1 or more, which makes the first frame load the coefficients.
+  let phase = position - firstIndex;
   for (let i = filled; i < end; i++) {
-    while (phase >= phaseUnit) {
-      phase -= phaseUnit;
-      const previous = current;
+    while (phase >= 1) {
+      phase -= 1;
+      level *= decayPerSample;
+      linear = (afterNext - current) * 0.5;
       current = next;
       next = afterNext;
-      afterNext = source[sourceIndex++];
-      linear = next - previous;
-      cubic = 3 * (current - next) + afterNext - previous;
-      quadratic = 2 * (next - current) - linear - cubic;
+      afterNext = source[sourceIndex++] * level;
+      const deviation = next - current - linear;
+      cubic = (afterNext - current) * 0.5 - linear - 2 * deviation;
+      quadratic = deviation - cubic;
     }
-    const fraction = phase >> fractionShift;
-    const curvature = quadratic + ((cubic * fraction) >> fractionBits);
-    const gradient = linear + ((curvature * fraction) >> fractionBits);
-    const sample = (current << 2) + (((gradient * fraction) >> fractionBits) << 1);
-    dulled += ((sample - dulled) * openness + (1 << 11)) >> 12;
-    samples[i] = (dulled * (level >> levelShift) + (1 << 14)) >> 15;
-    level += slope;
-    phase += step;
+    const previousOutput = output;
+    output = ((cubic * phase + quadratic) * phase + linear) * phase + current + output * filterPole;
+    if (i & 1) pairs[i >> 1] = previousOutput + (output | 0) * pairScale;
+    phase += speed;
   }
-  wave.dulled = dulled;
+  // Rounding to single precision flushes a decayed value to zero before it becomes denormal.
+  wave.lastOutput = Math.fround(output);
   wave.filled = end;
 }
 
 /** Works a wave out to `frames`, leaving room for the `expected` frames that may follow. */
 export function fillWave(wave, frames, expected) {
-  if (frames > wave.samples.length) {
-    const longer = new Int16Array(Math.ceil(expected / STRETCH_FRAMES) * STRETCH_FRAMES);
-    longer.set(wave.samples);
-    wave.samples = longer;
+  if (frames > 2 * wave.pairs.length) {
+    const longer = new Float64Array(roundUpFrames(expected, STRETCH_FRAMES) / 2);
+    longer.set(wave.pairs);
+    wave.pairs = longer;
   }
   while (wave.filled < frames) fillStretch(wave);
 }

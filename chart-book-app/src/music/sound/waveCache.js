@@ -1,7 +1,7 @@
 import { MEGABYTE } from '../limits.js';
 import { createWave, fillWave } from './wave.js';
 
-const MAX_CACHE_BYTES = 10 * MEGABYTE;
+const MAX_CACHE_BYTES = 20 * MEGABYTE;
 const MIDI_PITCH_COUNT = 128;
 
 /** An LRU cache of resampled waves, so that a repeated note costs only a multiply-add a frame. */
@@ -29,9 +29,9 @@ export function createWaveCache() {
     },
 
     fill(wave, frames, expected) {
-      byteCount -= wave.samples.byteLength;
+      byteCount -= wave.pairs.byteLength;
       fillWave(wave, frames, expected);
-      byteCount += wave.samples.byteLength;
+      byteCount += wave.pairs.byteLength;
     },
 
     /**
@@ -47,7 +47,7 @@ export function createWaveCache() {
         .sort((a, b) => a.lastAccess - b.lastAccess);
       for (const { soundId, key, wave } of candidates) {
         if (byteCount <= MAX_CACHE_BYTES) return;
-        byteCount -= wave.samples.byteLength;
+        byteCount -= wave.pairs.byteLength;
         entriesBySound.get(soundId).delete(key);
       }
     },
