@@ -3,8 +3,8 @@ const SLICE_MS = 8;
 // Browsers hold a timer back by 4 ms, and by a second in a hidden tab, but deliver a message at
 // once. Hermes has no MessageChannel.
 function giveWay(resume) {
-  if (typeof MessageChannel !== 'function') return setTimeout(resume, 0);
-  const { port1, port2 } = new MessageChannel();
+  if (!globalThis.MessageChannel) return setTimeout(resume, 0);
+  const { port1, port2 } = new globalThis.MessageChannel();
   port1.onmessage = () => {
     port1.close();
     resume();
