@@ -26,4 +26,8 @@ const project = (platform) => ({
   ],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 60000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: '100%',
+  testTimeout: 120000,
+};

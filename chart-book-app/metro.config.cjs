@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { availableParallelism } = require('node:os');
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,5 +8,8 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Metro's default is a single worker on two cores.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(4, availableParallelism()));
 
 module.exports = config;

@@ -28,7 +28,8 @@ import {
 import { expect, test } from './support/fixtures.js';
 import { expectMeasure, getMeasure } from './support/measures.js';
 
-// Five end-to-end user journeys, each from a fresh install, at every supported viewport.
+// Five end-to-end user journeys, each from a fresh install. By default each runs at one viewport,
+// in rotation. With E2E_ALL_VIEWPORTS=1, each runs at all four.
 
 const BOOK_SIZE = 1500;
 const A_MAJOR_PITCHES = [33, 45, 57, 61, 64];
@@ -168,16 +169,19 @@ const JOURNEYS = {
   'a ukulele beginner plays an exercise with diagrams': runBeginnerJourney,
 };
 
-for (const viewport of VIEWPORTS) {
-  test.describe(`${viewport.width}x${viewport.height}`, () => {
-    test.use({ viewport, permissions: ['microphone', 'clipboard-read', 'clipboard-write'] });
+for (const [index, [title, runJourney]] of Object.entries(JOURNEYS).entries()) {
+  const viewports = process.env.E2E_ALL_VIEWPORTS
+    ? VIEWPORTS
+    : [VIEWPORTS[index % VIEWPORTS.length]];
+  for (const viewport of viewports) {
+    test.describe(`${viewport.width}x${viewport.height}`, () => {
+      test.use({ viewport, permissions: ['microphone', 'clipboard-read', 'clipboard-write'] });
 
-    for (const [title, runJourney] of Object.entries(JOURNEYS)) {
       test(title, async ({ page }) => {
         await installAudioCapture(page);
         await page.goto('/');
         await runJourney(page);
       });
-    }
-  });
+    });
+  }
 }
