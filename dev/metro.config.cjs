@@ -3,5 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.maxWorkers = appConfig.maxWorkers;
 
 module.exports = config;
