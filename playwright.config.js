@@ -2,9 +2,14 @@ import { defineConfig } from '@playwright/test';
 import { PHONE, launchOptions } from './e2e/support/chromium.js';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
+const SMOKE_TESTS = /acceptance \d+:|@smoke/;
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'smoke', grep: SMOKE_TESTS },
+    { name: 'extended', grepInvert: SMOKE_TESTS },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 2 : 0,

@@ -13,35 +13,35 @@ import { recordTake } from './support/takes.js';
 
 test.use({ permissions: ['microphone'] });
 
-test('a backup restores the same songs, playlists, settings and takes on an empty profile', async ({
-  page,
-  secondPage,
-  credentials,
-}) => {
-  const { songIds } = await seedBook(page, SAMPLE_BOOK);
-  await page.goto(`/song/${songIds[0]}`);
-  await recordTake(page);
-  await page.goto('/backup');
-  await pressEach(page, 'Sign in', 'Create an account');
-  await submitCredentials(page, 'Create account', credentials);
-  await press(page, 'I have saved it');
-  await control(page, 'switch', 'Back up recordings').click();
-  await press(page, 'Backup now');
-  await expect(shownText(page, '2 songs 1 playlist 1 recording sent')).toBeVisible();
+test(
+  'a backup restores the same songs, playlists, settings and takes on an empty profile',
+  { tag: '@smoke' },
+  async ({ page, secondPage, credentials }) => {
+    const { songIds } = await seedBook(page, SAMPLE_BOOK);
+    await page.goto(`/song/${songIds[0]}`);
+    await recordTake(page);
+    await page.goto('/backup');
+    await pressEach(page, 'Sign in', 'Create an account');
+    await submitCredentials(page, 'Create account', credentials);
+    await press(page, 'I have saved it');
+    await control(page, 'switch', 'Back up recordings').click();
+    await press(page, 'Backup now');
+    await expect(shownText(page, '2 songs 1 playlist 1 recording sent')).toBeVisible();
 
-  await secondPage.goto('/settings');
-  await press(secondPage, 'Sign in');
-  await submitCredentials(secondPage, 'Sign in', credentials);
-  await press(secondPage, 'Restore');
-  await expect(
-    shownText(secondPage, '2 songs added 1 playlist added Settings updated 1 recording fetched')
-  ).toBeVisible();
+    await secondPage.goto('/settings');
+    await press(secondPage, 'Sign in');
+    await submitCredentials(secondPage, 'Sign in', credentials);
+    await press(secondPage, 'Restore');
+    await expect(
+      shownText(secondPage, '2 songs added 1 playlist added Settings updated 1 recording fetched')
+    ).toBeVisible();
 
-  const expectedBook = await readStoredBook(page);
-  expect(expectedBook.songs.flatMap(({ takes = [] }) => takes)).toHaveLength(1);
-  expect(await readStoredBook(secondPage)).toEqual(expectedBook);
-  expect(await hashTakeFiles(secondPage)).toEqual(await hashTakeFiles(page));
-});
+    const expectedBook = await readStoredBook(page);
+    expect(expectedBook.songs.flatMap(({ takes = [] }) => takes)).toHaveLength(1);
+    expect(await readStoredBook(secondPage)).toEqual(expectedBook);
+    expect(await hashTakeFiles(secondPage)).toEqual(await hashTakeFiles(page));
+  }
+);
 
 test('the time of the last backup is shown, also after a reload', async ({ page, session }) => {
   await seedBook(page, SAMPLE_BOOK);

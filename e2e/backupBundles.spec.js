@@ -26,9 +26,13 @@ function readBundle(platform, build) {
 }
 
 for (const [platform, build] of Object.entries(BUILD_BY_PLATFORM)) {
-  test(`the ${platform} bundle has the real sign-in, and no stand-in or test login`, () => {
-    const bundle = readBundle(platform, build);
-    const foundMarkers = ['/auth/signin', ...DEV_MARKERS].filter((text) => bundle.includes(text));
-    expect(foundMarkers).toEqual(['/auth/signin']);
-  });
+  test(
+    `the ${platform} bundle has the real sign-in, and no stand-in or test login`,
+    { tag: '@smoke' },
+    () => {
+      const bundle = readBundle(platform, build);
+      const foundMarkers = ['/auth/signin', ...DEV_MARKERS].filter((text) => bundle.includes(text));
+      expect(foundMarkers).toEqual(['/auth/signin']);
+    }
+  );
 }

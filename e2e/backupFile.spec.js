@@ -4,19 +4,23 @@ import { seedBook } from './support/book.js';
 import { shownText } from './support/controls.js';
 import { expect } from './support/fixtures.js';
 
-test('a book file restores the same book on an empty profile', async ({ page, secondPage }) => {
-  await seedBook(page, SAMPLE_BOOK);
-  await page.goto('/backup');
-  const download = await saveBookFile(page);
-  expect(download.suggestedFilename()).toMatch(/^Shedbook backup \d{4}-\d\d-\d\d\.json$/);
+test(
+  'a book file restores the same book on an empty profile',
+  { tag: '@smoke' },
+  async ({ page, secondPage }) => {
+    await seedBook(page, SAMPLE_BOOK);
+    await page.goto('/backup');
+    const download = await saveBookFile(page);
+    expect(download.suggestedFilename()).toMatch(/^Shedbook backup \d{4}-\d\d-\d\d\.json$/);
 
-  await secondPage.goto('/backup');
-  await restoreBookFile(secondPage, await download.path());
-  await expect(
-    shownText(secondPage, '2 songs added 1 playlist added Settings updated')
-  ).toBeVisible();
-  expect(await readStoredBook(secondPage)).toEqual(await readStoredBook(page));
-});
+    await secondPage.goto('/backup');
+    await restoreBookFile(secondPage, await download.path());
+    await expect(
+      shownText(secondPage, '2 songs added 1 playlist added Settings updated')
+    ).toBeVisible();
+    expect(await readStoredBook(secondPage)).toEqual(await readStoredBook(page));
+  }
+);
 
 test('a truncated book file is rejected with its cause', async ({ page }) => {
   await page.goto('/backup');

@@ -15,10 +15,14 @@ test('a 32-bar tune fits a small phone without scrolling', async ({ page }) => {
   await expect(getMeasure(page, 32)).toBeInViewport({ ratio: 1 });
 });
 
-test('a screen reader hears a measure as "B flat major seven"', async ({ page }) => {
-  await openChart(page, AABA_IN_F);
-  await expect(getMeasure(page, 13)).toHaveAccessibleName('Bar 13: B flat major seven');
-});
+test(
+  'a screen reader hears a measure as "B flat major seven"',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openChart(page, AABA_IN_F);
+    await expect(getMeasure(page, 13)).toHaveAccessibleName('Bar 13: B flat major seven');
+  }
+);
 
 test('the chart follows the spelling, paper and measures-per-row preferences', async ({ page }) => {
   await openChart(page, AABA_IN_F, {
@@ -52,7 +56,7 @@ test('the highlight covers the current bar', async ({ page }) => {
   await expect.poll(() => page.getByTestId('highlight').boundingBox()).toEqual(currentBarBox);
 });
 
-test('playing does not redraw the chart', async ({ page }) => {
+test('playing does not redraw the chart', { tag: '@smoke' }, async ({ page }) => {
   await openChart(page, FAST_SONG, { countIn: false });
   await press(page, 'Play');
   await page.getByTestId('highlight').locator('svg').first().waitFor({ state: 'attached' });

@@ -54,7 +54,7 @@ test('stage mode holds a wake lock until it is left', async ({ page }) => {
   await expect.poll(getWakeLockCount).toBe(0);
 });
 
-test('each pair of pedal keys moves through the playlist', async ({ page }) => {
+test('each pair of pedal keys moves through the playlist', { tag: '@smoke' }, async ({ page }) => {
   await openStageMode(page);
   for (const [nextKey, previousKey] of [
     ['ArrowRight', 'ArrowLeft'],

@@ -89,21 +89,25 @@ test('acceptance 3: a blank title is rejected and nothing is saved', async ({ pa
   await expect(shownText(page, 'No songs yet')).toBeVisible();
 });
 
-test('a playable 32-bar AABA chart with two endings takes at most 100 taps', async ({ page }) => {
-  expect(AABA_TAPS.length).toBeLessThanOrEqual(100);
-  await openNewSong(page);
-  await typeInto(page, 'Title', 'Harbour Tune');
-  for (const label of AABA_TAPS) {
-    await (label.startsWith('[') ? choose(page, label.slice(1, -1)) : press(page, label));
-  }
+test(
+  'a playable 32-bar AABA chart with two endings takes at most 100 taps',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    expect(AABA_TAPS.length).toBeLessThanOrEqual(100);
+    await openNewSong(page);
+    await typeInto(page, 'Title', 'Harbour Tune');
+    for (const label of AABA_TAPS) {
+      await (label.startsWith('[') ? choose(page, label.slice(1, -1)) : press(page, label));
+    }
 
-  await press(page, 'Play');
-  await expect(getMeasure(page, 1)).toHaveAttribute('aria-current', 'true');
-  await expect(getMeasures(page)).toHaveCount(26);
-  await expectMeasure(page, 7, 'G minor seven, C seven, ending 1');
-  await expectMeasure(page, 9, 'G minor seven, C seven, ending 2');
-  await expectMeasure(page, 13, 'B flat major seven');
-});
+    await press(page, 'Play');
+    await expect(getMeasure(page, 1)).toHaveAttribute('aria-current', 'true');
+    await expect(getMeasures(page)).toHaveCount(26);
+    await expectMeasure(page, 7, 'G minor seven, C seven, ending 1');
+    await expectMeasure(page, 9, 'G minor seven, C seven, ending 2');
+    await expectMeasure(page, 13, 'B flat major seven');
+  }
+);
 
 test('typing on a hardware keyboard writes measures', async ({ page }) => {
   await openEditor(page, 'E');
@@ -174,15 +178,19 @@ test('browser Back asks before discarding a draft', async ({ page }) => {
   await expectMeasure(page, 1, 'E flat');
 });
 
-test('a save with full storage shows an error and keeps the draft', async ({ page }) => {
-  await writeDraft(page);
-  await simulateFullStorage(page);
-  await press(page, 'Save');
-  await expect(page.getByText(/could not be saved/)).toBeVisible();
-  await expectMeasure(page, 1, 'E flat');
-});
+test(
+  'a save with full storage shows an error and keeps the draft',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await writeDraft(page);
+    await simulateFullStorage(page);
+    await press(page, 'Save');
+    await expect(page.getByText(/could not be saved/)).toBeVisible();
+    await expectMeasure(page, 1, 'E flat');
+  }
+);
 
-test('the Library offers an unsaved draft after a restart', async ({ page }) => {
+test('the Library offers an unsaved draft after a restart', { tag: '@smoke' }, async ({ page }) => {
   await writeDraft(page);
   await expectMeasure(page, 1, 'E flat');
   await page.goto('/');

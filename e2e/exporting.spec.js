@@ -85,7 +85,7 @@ test('a WAV export follows the current mix', async ({ page }) => {
   expect(await measurePeak()).toBe(0);
 });
 
-test('an AAC export is an .m4a of about 192 kbit/s', async ({ page }) => {
+test('an AAC export is an .m4a of about 192 kbit/s', { tag: '@smoke' }, async ({ page }) => {
   await openShareSheet(page, plainSong('C|G7', { repeats: 2 }));
   const seconds = decodeWav((await downloadExport(page, 'WAV')).bytes).length / SAMPLE_RATE;
   const { fileName, bytes } = await downloadExport(page, 'AAC');
@@ -148,16 +148,20 @@ test('a playlist is one book with a contents page', async ({ page }) => {
   ]);
 });
 
-test('markup in a title stays text in the page, the XML and the file name', async ({ page }) => {
-  await openShareSheet(page, plainSong('C|G7', { title: MARKUP_TITLE }));
-  const printed = await capturePrint(page, 'Export PDF');
-  expect(printed.pageTexts[0]).toContain(MARKUP_TITLE);
-  expect(printed.html).not.toContain('<script');
+test(
+  'markup in a title stays text in the page, the XML and the file name',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openShareSheet(page, plainSong('C|G7', { title: MARKUP_TITLE }));
+    const printed = await capturePrint(page, 'Export PDF');
+    expect(printed.pageTexts[0]).toContain(MARKUP_TITLE);
+    expect(printed.html).not.toContain('<script');
 
-  const { fileName, bytes } = await downloadExport(page, 'MusicXML');
-  expect(getText(String(bytes), 'work-title')).toBe('A/B &lt;script&gt; &amp; &quot;Co&quot;');
-  expect(fileName).toBe("A-B (script) & 'Co'.musicxml");
-});
+    const { fileName, bytes } = await downloadExport(page, 'MusicXML');
+    expect(getText(String(bytes), 'work-title')).toBe('A/B &lt;script&gt; &amp; &quot;Co&quot;');
+    expect(fileName).toBe("A-B (script) & 'Co'.musicxml");
+  }
+);
 
 test('a song with no chords is refused with the reason', async ({ page }) => {
   await openShareSheet(page, typedSong('N.C. | N.C.'));
@@ -165,7 +169,7 @@ test('a song with no chords is refused with the reason', async ({ page }) => {
   await expect(button(page, 'Export PDF')).toBeDisabled();
 });
 
-test('Cancel during an export leaves no file', async ({ page }) => {
+test('Cancel during an export leaves no file', { tag: '@smoke' }, async ({ page }) => {
   await openShareSheet(page, LONG_SONG);
   const downloads = await startLongExport(page);
   await expect(control(page, 'progressbar', 'Export progress')).toBeVisible();

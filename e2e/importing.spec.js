@@ -89,30 +89,36 @@ test('only the selected song is imported', async ({ page }) => {
   expect((await readStoredBook(page)).songs).toHaveLength(1);
 });
 
-test('a differing duplicate is compared and replaced, and the rest are skipped', async ({
-  page,
-}) => {
-  await openImport(page, [SONGS[0], { ...STORED_SONG, title: 'Two' }, SONGS[2]]);
-  await previewText(page, SET_LINK);
-  await pressEach(page, 'Import all', 'Compare charts');
-  await choose(page, 'Your chart');
-  await expectMeasure(page, 1, 'G seven');
-  await pressEach(page, 'Close', 'Replace');
+test(
+  'a differing duplicate is compared and replaced, and the rest are skipped',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openImport(page, [SONGS[0], { ...STORED_SONG, title: 'Two' }, SONGS[2]]);
+    await previewText(page, SET_LINK);
+    await pressEach(page, 'Import all', 'Compare charts');
+    await choose(page, 'Your chart');
+    await expectMeasure(page, 1, 'G seven');
+    await pressEach(page, 'Close', 'Replace');
 
-  await expect(shownText(page, 'The two charts are the same.')).toBeVisible();
-  await toggleSwitch(page, 'Do this for all');
-  await press(page, 'Skip');
-  await expect(
-    page.getByText('1 of your charts was replaced. 2 duplicates were skipped.')
-  ).toBeVisible();
-});
+    await expect(shownText(page, 'The two charts are the same.')).toBeVisible();
+    await toggleSwitch(page, 'Do this for all');
+    await press(page, 'Skip');
+    await expect(
+      page.getByText('1 of your charts was replaced. 2 duplicates were skipped.')
+    ).toBeVisible();
+  }
+);
 
-test('text with no chart is explained and stays in the field', async ({ page }) => {
-  await openImport(page);
-  await previewText(page, 'See you on Friday');
-  await expect(page.getByRole('alert')).toContainText('No chart was found');
-  await expect(control(page, 'textbox', 'Link or chart text')).toHaveValue('See you on Friday');
-});
+test(
+  'text with no chart is explained and stays in the field',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openImport(page);
+    await previewText(page, 'See you on Friday');
+    await expect(page.getByRole('alert')).toContainText('No chart was found');
+    await expect(control(page, 'textbox', 'Link or chart text')).toHaveValue('See you on Friday');
+  }
+);
 
 test('files dropped on another screen open the preview', async ({ page }) => {
   await page.goto('/');
@@ -156,22 +162,26 @@ test('a failed write is reported and leaves the library unchanged', async ({ pag
   expect(await readStoredBook(page)).toEqual(expectedBook);
 });
 
-test('a reload during the write leaves the library unchanged', async ({ page }) => {
-  await openImport(page, [STORED_SONG]);
-  const expectedBook = await readStoredBook(page);
-  await previewText(page, SET_LINK);
-  // Keeps the write transaction open, by chaining requests to it, until the page unloads.
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function putWithoutCommit(...args) {
-      const chainRequest = () => (this.count().onsuccess = chainRequest);
-      chainRequest();
-      window.isWriting = true;
-      return put.apply(this, args);
-    };
-  });
-  await press(page, 'Import all');
-  await page.waitForFunction(() => window.isWriting);
-  await page.reload();
-  expect(await readStoredBook(page)).toEqual(expectedBook);
-});
+test(
+  'a reload during the write leaves the library unchanged',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openImport(page, [STORED_SONG]);
+    const expectedBook = await readStoredBook(page);
+    await previewText(page, SET_LINK);
+    // Keeps the write transaction open, by chaining requests to it, until the page unloads.
+    await page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function putWithoutCommit(...args) {
+        const chainRequest = () => (this.count().onsuccess = chainRequest);
+        chainRequest();
+        window.isWriting = true;
+        return put.apply(this, args);
+      };
+    });
+    await press(page, 'Import all');
+    await page.waitForFunction(() => window.isWriting);
+    await page.reload();
+    expect(await readStoredBook(page)).toEqual(expectedBook);
+  }
+);

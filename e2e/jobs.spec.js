@@ -28,8 +28,8 @@ import {
 import { expect, test } from './support/fixtures.js';
 import { expectMeasure, getMeasure } from './support/measures.js';
 
-// Five end-to-end user journeys, each from a fresh install. By default each runs at one viewport,
-// in rotation. With E2E_ALL_VIEWPORTS=1, each runs at all four.
+// Five end-to-end user journeys, each from a fresh install. Each runs at every viewport, and one
+// viewport of each, in rotation, is a smoke test.
 
 const BOOK_SIZE = 1500;
 const A_MAJOR_PITCHES = [33, 45, 57, 61, 64];
@@ -170,14 +170,12 @@ const JOURNEYS = {
 };
 
 for (const [index, [title, runJourney]] of Object.entries(JOURNEYS).entries()) {
-  const viewports = process.env.E2E_ALL_VIEWPORTS
-    ? VIEWPORTS
-    : [VIEWPORTS[index % VIEWPORTS.length]];
-  for (const viewport of viewports) {
+  for (const viewport of VIEWPORTS) {
+    const tag = viewport === VIEWPORTS[index % VIEWPORTS.length] ? ['@smoke'] : [];
     test.describe(`${viewport.width}x${viewport.height}`, () => {
       test.use({ viewport, permissions: ['microphone', 'clipboard-read', 'clipboard-write'] });
 
-      test(title, async ({ page }) => {
+      test(title, { tag }, async ({ page }) => {
         await installAudioCapture(page);
         await page.goto('/');
         await runJourney(page);

@@ -27,26 +27,32 @@ test('the Scales toggle shows the first choice with its notes', async ({ page })
   await expect(getScaleLine(page)).toHaveCount(0);
 });
 
-test('toggled on during playback, diagrams and scales follow the band', async ({ page }) => {
-  const song = plainSong('C|A-|D-|G7', { tempo: 200, repeats: 99 });
-  await openChart(page, song, { unlockedAddons: ALL_PACKS, countIn: false });
-  await press(page, 'Play');
-  await control(page, 'switch', 'Diagrams').click();
-  await control(page, 'switch', 'Scales').click();
+test(
+  'toggled on during playback, diagrams and scales follow the band',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    const song = plainSong('C|A-|D-|G7', { tempo: 200, repeats: 99 });
+    await openChart(page, song, { unlockedAddons: ALL_PACKS, countIn: false });
+    await press(page, 'Play');
+    await control(page, 'switch', 'Diagrams').click();
+    await control(page, 'switch', 'Scales').click();
 
-  // All labels are read in the same frame as the highlight of bar 4.
-  const labels = await page.waitForFunction(() => {
-    if (!document.querySelector('[aria-label^="Bar 4:"][aria-current=true]')) return null;
-    const selector = '[aria-label="Chord diagrams"] [role=button], [aria-label^="Scale for"]';
-    return [...document.querySelectorAll(selector)].map(({ ariaLabel }) => ariaLabel.split(',')[0]);
-  });
-  const names = await labels.jsonValue();
-  expect(names.slice(0, 3)).toEqual(['G seven', 'C', 'A minor']);
-  expect(names.at(-1)).toBe('Scale for G seven: G Mixolydian');
+    // All labels are read in the same frame as the highlight of bar 4.
+    const labels = await page.waitForFunction(() => {
+      if (!document.querySelector('[aria-label^="Bar 4:"][aria-current=true]')) return null;
+      const selector = '[aria-label="Chord diagrams"] [role=button], [aria-label^="Scale for"]';
+      return [...document.querySelectorAll(selector)].map(
+        ({ ariaLabel }) => ariaLabel.split(',')[0]
+      );
+    });
+    const names = await labels.jsonValue();
+    expect(names.slice(0, 3)).toEqual(['G seven', 'C', 'A minor']);
+    expect(names.at(-1)).toBe('Scale for G seven: G Mixolydian');
 
-  await press(page, 'Stop');
-  await expect(getCards(page)).toHaveCount(4);
-});
+    await press(page, 'Stop');
+    await expect(getCards(page)).toHaveCount(4);
+  }
+);
 
 test('tapping a bar selects its diagram and its scale', async ({ page }) => {
   await openChart(page, plainSong('C^7|A7|A7|D-7'), { ...DIAGRAMS_ON, ...SCALES_ON });

@@ -9,13 +9,17 @@ test.use({ expectedConsole: /ERR_INTERNET_DISCONNECTED/ });
 
 const disconnectNetwork = (page) => page.context().setOffline(true);
 
-test('a locked strip previews two chords and unlocks on the chart, offline', async ({ page }) => {
-  await openChart(page, plainSong('C|A-|D-|G7'), { showDiagrams: true });
-  await expect.poll(() => readTablatures(getCards(page))).toEqual(['C x32010', 'A minor x02210']);
-  await disconnectNetwork(page);
-  await press(page, 'Unlock free: Guitar chords');
-  await expect(getCards(page)).toHaveCount(4);
-});
+test(
+  'a locked strip previews two chords and unlocks on the chart, offline',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openChart(page, plainSong('C|A-|D-|G7'), { showDiagrams: true });
+    await expect.poll(() => readTablatures(getCards(page))).toEqual(['C x32010', 'A minor x02210']);
+    await disconnectNetwork(page);
+    await press(page, 'Unlock free: Guitar chords');
+    await expect(getCards(page)).toHaveCount(4);
+  }
+);
 
 test('Lookup previews the piano and scales packs and unlocks them, offline', async ({ page }) => {
   await page.goto('/chords');

@@ -21,20 +21,24 @@ test('an exercise with changed settings is still not a Library song', async ({ p
   await expect(shownText(page, 'No songs yet')).toBeVisible();
 });
 
-test('Duplicate to edit edits a Library copy and leaves the exercise intact', async ({ page }) => {
-  const firstBar = page.getByRole('button', { name: /^Bar 1:/ });
-  await page.goto('/exercises');
-  await press(page, 'Two Chords');
-  await expect(firstBar).toHaveAccessibleName(/C$/);
-  await expect(button(page, 'Edit')).toHaveCount(0);
+test(
+  'Duplicate to edit edits a Library copy and leaves the exercise intact',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    const firstBar = page.getByRole('button', { name: /^Bar 1:/ });
+    await page.goto('/exercises');
+    await press(page, 'Two Chords');
+    await expect(firstBar).toHaveAccessibleName(/C$/);
+    await expect(button(page, 'Edit')).toHaveCount(0);
 
-  await pressEach(page, 'Duplicate to edit', 'F', 'Save');
-  await expect(button(page, 'Edit')).toBeVisible();
-  await expect(firstBar).toHaveAccessibleName(/F$/);
+    await pressEach(page, 'Duplicate to edit', 'F', 'Save');
+    await expect(button(page, 'Edit')).toBeVisible();
+    await expect(firstBar).toHaveAccessibleName(/F$/);
 
-  await pressEach(page, 'Back', 'Two Chords');
-  await expect(firstBar).toHaveAccessibleName(/C$/);
-  await press(page, 'Back');
-  await openTab(page, 'Library');
-  await expect(shownText(page, '1 song')).toBeVisible();
-});
+    await pressEach(page, 'Back', 'Two Chords');
+    await expect(firstBar).toHaveAccessibleName(/C$/);
+    await press(page, 'Back');
+    await openTab(page, 'Library');
+    await expect(shownText(page, '1 song')).toBeVisible();
+  }
+);

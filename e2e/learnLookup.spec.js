@@ -18,17 +18,21 @@ async function openLookup(page) {
   await page.goto('/chords');
 }
 
-test('a root and a quality give the notes, three instruments and scales', async ({ page }) => {
-  await openLookup(page);
-  await choose(page, 'E♭');
-  await press(page, 'All qualities');
-  await choose(page.getByRole('dialog'), 'minor seven');
-  await expect(shownText(page, 'E♭ G♭ B♭ D♭')).toBeVisible();
-  await pollFirstTablature(page, 'Guitar shapes').toBe('E flat minor seven x68676');
-  await pollFirstTablature(page, 'Ukulele shapes').toBe('E flat minor seven 3324');
-  await expect(getCards(page, 'Piano shapes')).toHaveCount(4);
-  await expect(button(page, 'E♭ Dorian')).toBeVisible();
-});
+test(
+  'a root and a quality give the notes, three instruments and scales',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openLookup(page);
+    await choose(page, 'E♭');
+    await press(page, 'All qualities');
+    await choose(page.getByRole('dialog'), 'minor seven');
+    await expect(shownText(page, 'E♭ G♭ B♭ D♭')).toBeVisible();
+    await pollFirstTablature(page, 'Guitar shapes').toBe('E flat minor seven x68676');
+    await pollFirstTablature(page, 'Ukulele shapes').toBe('E flat minor seven 3324');
+    await expect(getCards(page, 'Piano shapes')).toHaveCount(4);
+    await expect(button(page, 'E♭ Dorian')).toBeVisible();
+  }
+);
 
 test('a typed slash chord has its bass on the lowest string', async ({ page }) => {
   await openLookup(page);

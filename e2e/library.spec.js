@@ -120,13 +120,17 @@ test('the alphabet index scrolls to a letter', async ({ page }) => {
   await expect(button(page, 'T1')).toBeInViewport();
 });
 
-test('the Library keeps its scroll position behind a chart and another tab', async ({ page }) => {
-  await openLibraryAtLetter(page, 'T');
-  await pressEach(page, 'T2', 'Back');
-  await openTab(page, 'Settings');
-  await openTab(page, 'Library');
-  await expect(button(page, 'T2')).toBeInViewport();
-});
+test(
+  'the Library keeps its scroll position behind a chart and another tab',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await openLibraryAtLetter(page, 'T');
+    await pressEach(page, 'T2', 'Back');
+    await openTab(page, 'Settings');
+    await openTab(page, 'Library');
+    await expect(button(page, 'T2')).toBeInViewport();
+  }
+);
 
 test('selected songs are duplicated', async ({ page }) => {
   await openLibrary(page);

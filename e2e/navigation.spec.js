@@ -18,7 +18,7 @@ test('a reload keeps the tab', async ({ page }) => {
   await expect(control(page, 'tab', 'Settings')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a reload keeps the chart open above the Library', async ({ page }) => {
+test('a reload keeps the chart open above the Library', { tag: '@smoke' }, async ({ page }) => {
   await openSongFromLibrary(page);
   await page.reload();
   await expectMeasure(page, 2, 'G seven');

@@ -42,34 +42,38 @@ test.beforeEach(async ({ page }) => {
   await page.addInitScript(logBufferSources);
 });
 
-test('a loop reaches the output without a gap, with the highlight in time', async ({ page }) => {
-  const settings = { loop: { startMeasure: 2, endMeasure: 3 } };
-  await openChart(page, { ...SONG, settings }, NO_COUNT_IN);
-  await startHighlightLog(page);
-  await press(page, 'Play');
-  await waitForSound(page, 8);
+test(
+  'a loop reaches the output without a gap, with the highlight in time',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    const settings = { loop: { startMeasure: 2, endMeasure: 3 } };
+    await openChart(page, { ...SONG, settings }, NO_COUNT_IN);
+    await startHighlightLog(page);
+    await press(page, 'Play');
+    await waitForSound(page, 8);
 
-  await test.step('the output is at a listening level', async () => {
-    expect(measureLevel(await readCapturedPcm(page))).toBeGreaterThan(-26);
-  });
+    await test.step('the output is at a listening level', async () => {
+      expect(measureLevel(await readCapturedPcm(page))).toBeGreaterThan(-26);
+    });
 
-  await test.step('there is no silence at the loop seam', async () => {
-    expect(await getSoundRanges(page)).toHaveLength(1);
-  });
+    await test.step('there is no silence at the loop seam', async () => {
+      expect(await getSoundRanges(page)).toHaveLength(1);
+    });
 
-  await test.step('the highlight is within 50 ms of the audio', async () => {
-    const moves = (await readHighlightLog(page, 1)).slice(0, 8);
-    expect(moves.map(({ barId }) => barId)).toEqual(Array(4).fill(['bar-3', 'bar-4']).flat());
-    // CPU contention only adds lag, so the minimum is the app's own. Two halves expose drift.
-    for (const half of [moves.slice(0, 4), moves.slice(4)]) {
-      expect(Math.abs(Math.min(...half.map(({ lagMs }) => lagMs)))).toBeLessThan(50);
-    }
-  });
+    await test.step('the highlight is within 50 ms of the audio', async () => {
+      const moves = (await readHighlightLog(page, 1)).slice(0, 8);
+      expect(moves.map(({ barId }) => barId)).toEqual(Array(4).fill(['bar-3', 'bar-4']).flat());
+      // CPU contention only adds lag, so the minimum is the app's own. Two halves expose drift.
+      for (const half of [moves.slice(0, 4), moves.slice(4)]) {
+        expect(Math.abs(Math.min(...half.map(({ lagMs }) => lagMs)))).toBeLessThan(50);
+      }
+    });
 
-  await test.step('the chunks join sample for sample', async () => {
-    expect(await page.evaluate(findFirstMismatch)).toBe(-1);
-  });
-});
+    await test.step('the chunks join sample for sample', async () => {
+      expect(await page.evaluate(findFirstMismatch)).toBe(-1);
+    });
+  }
+);
 
 test('key, tempo and style change during playback without a gap', async ({ page }) => {
   await openChart(page, SONG, NO_COUNT_IN);

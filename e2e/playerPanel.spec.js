@@ -7,7 +7,7 @@ const SONG = plainSong(BLUES_IN_F, { key: 'F' });
 
 const getCurrentBar = (page) => page.locator('[data-testid^="bar-"][aria-current]');
 
-test('each song keeps its own settings across a reload', async ({ page }) => {
+test('each song keeps its own settings across a reload', { tag: '@smoke' }, async ({ page }) => {
   const { songIds } = await seedBook(page, { songs: [SONG, { ...SONG, title: 'Other Tune' }] });
   await page.goto(`/song/${songIds[0]}`);
   await pressEach(page, 'Show player controls', 'Increase Tempo', 'Increase Repeats');

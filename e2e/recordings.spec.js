@@ -84,11 +84,15 @@ test.describe('a take of one full bar', () => {
     await press(page, 'Listen to Take 1');
   });
 
-  test('the shared file holds the microphone signal and the band', async ({ page }) => {
-    const { toneLevel, bandLevel } = await measureSharedWav(page);
-    expect(toneLevel).toBeCloseTo(TONE_LEVEL, 1);
-    expect(bandLevel).toBeGreaterThan(0.02);
-  });
+  test(
+    'the shared file holds the microphone signal and the band',
+    { tag: '@smoke' },
+    async ({ page }) => {
+      const { toneLevel, bandLevel } = await measureSharedWav(page);
+      expect(toneLevel).toBeCloseTo(TONE_LEVEL, 1);
+      expect(bandLevel).toBeGreaterThan(0.02);
+    }
+  );
 
   test('with the band switched off, the shared file holds only the microphone signal', async ({
     page,

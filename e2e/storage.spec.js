@@ -43,13 +43,17 @@ test('a reload during a save keeps the edit', async ({ page }) => {
   await expectMeasure(page, 1, 'F');
 });
 
-test('a corrupt stored value is reported and the other songs stay listed', async ({ page }) => {
-  await seedBook(page, { songs: [plainSong('C')] });
-  await writeStoredValues(page, [['playlists/3', '{"version":1,"items":[{"id":"a","na']]);
-  await page.goto('/');
-  await expect(page.getByText(/could not be read/)).toBeVisible();
-  await expect(button(page, 'Test Tune')).toBeVisible();
-});
+test(
+  'a corrupt stored value is reported and the other songs stay listed',
+  { tag: '@smoke' },
+  async ({ page }) => {
+    await seedBook(page, { songs: [plainSong('C')] });
+    await writeStoredValues(page, [['playlists/3', '{"version":1,"items":[{"id":"a","na']]);
+    await page.goto('/');
+    await expect(page.getByText(/could not be read/)).toBeVisible();
+    await expect(button(page, 'Test Tune')).toBeVisible();
+  }
+);
 
 test('unreadable storage is not shown as an empty Library', async ({ page }) => {
   await page.addInitScript(() => {
