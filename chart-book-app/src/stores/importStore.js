@@ -24,7 +24,7 @@ const INITIAL_STATE = {
   summary: null,
 };
 
-const PROGRESS_INCREMENT = 0.02;
+const PROGRESS_INCREMENT = 0.05;
 
 function summarizeImport(operations, playlists) {
   const counts = { add: 0, replace: 0, skip: 0 };

@@ -164,7 +164,7 @@ test('playback continues from the same frame after a queue underrun', async () =
 });
 
 test('status events refill the queue in the background, where Android stops timers', async () => {
-  jest.spyOn(slices, 'createBreather').mockReturnValue(() => new Promise(() => {}));
+  jest.spyOn(slices, 'createTimeSlicer').mockReturnValue(() => new Promise(() => {}));
   startPlayback();
   await advanceSeconds(0.5);
   audioDevice.enterBackground();

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useServices, useStores } from '../../stores/hooks.js';
 
-const REDRAW_MS = 100;
+const REDRAW_MS = 300;
 
 /**
  * Runs one export at a time. `progress` is from 0 to 1 while it runs, and otherwise null.

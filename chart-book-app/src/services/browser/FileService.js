@@ -1,6 +1,6 @@
 import { MEGABYTE } from '../../music/limits.js';
 import { safeFileName } from '../../utils/fileNames.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 
 const BATCH_BYTES = 2 * MEGABYTE;
 // A file with more batches than this goes to disk as it is made.
@@ -9,7 +9,7 @@ const BATCHES_IN_MEMORY = 24;
 const KEPT_MS = 10 * 60 * 1000;
 
 async function* inBatches(chunks, signal) {
-  const breathe = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   let batch = [];
   let size = 0;
   for await (const chunk of chunks) {
@@ -20,7 +20,7 @@ async function* inBatches(chunks, signal) {
       batch = [];
       size = 0;
     }
-    await breathe();
+    await yieldIfDue();
   }
   yield new Blob(batch);
 }

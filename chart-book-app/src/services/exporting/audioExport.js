@@ -4,7 +4,7 @@ import { writeM4a, writeWav } from '../../music/formats/audioFile.js';
 import { encodeMidi } from '../../music/formats/midi.js';
 import { bandSource } from '../../music/sound/bandSource.js';
 import { SAMPLE_RATE } from '../../music/sound/frames.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 
 export const AUDIO_FORMATS = {
   aac: { extension: 'm4a', mimeType: 'audio/mp4', bytesPerSecond: 192000 / 8, write: writeM4a },
@@ -38,7 +38,7 @@ export async function exportBand(services, job) {
 async function encodeMidiInSlices(item, { signal, onProgress }) {
   const options = performanceOf(item);
   const totalSeconds = performanceSeconds(item.song, options);
-  const yieldToEventLoop = createBreather(signal);
+  const yieldToEventLoop = createTimeSlicer(signal);
   const encoder = encodeMidi(item.song, options);
   let step = encoder.next();
   while (!step.done) {

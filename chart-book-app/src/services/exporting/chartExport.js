@@ -1,6 +1,6 @@
 import { writeMusicXml } from '../../music/formats/musicXml.js';
 import { PAPER_SIZES, printPageParts } from '../../music/formats/printPage.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 
 const LETTER_REGIONS = /-(US|CA|MX|PH|CL|CO|VE|CR|GT|PA|PR|DO|SV)\b/;
 
@@ -13,14 +13,14 @@ const nameOf = ({ title, part, t }) =>
 
 async function engrave(services, { loadFonts, signal, onProgress, ...book }) {
   const fonts = await loadFonts(services);
-  const breathe = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   // A book goes over its songs twice: to number the contents, and to draw them.
   const partCount = 2 * book.items.length + 2;
   const parts = [];
   for (const part of printPageParts({ ...book, fonts })) {
     parts.push(part);
     onProgress(Math.min(1, parts.length / partCount));
-    await breathe();
+    await yieldIfDue();
   }
   return { html: parts.join(''), name: nameOf(book), paper: PAPER_SIZES[book.paperSize], signal };
 }

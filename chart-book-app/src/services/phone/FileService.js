@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { safeFileName } from '../../utils/fileNames.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 
 // The app that a file is shared with may read it long after the share sheet has closed.
 const KEPT_MS = 24 * 60 * 60 * 1000;
@@ -21,14 +21,14 @@ export function outgoingFile(name, extension) {
 }
 
 async function fill(file, chunks, signal) {
-  const breathe = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const encoder = new TextEncoder();
   file.create();
   const handle = file.open();
   try {
     for await (const chunk of chunks) {
       handle.writeBytes(typeof chunk === 'string' ? encoder.encode(chunk) : chunk);
-      await breathe();
+      await yieldIfDue();
     }
   } finally {
     handle.close();

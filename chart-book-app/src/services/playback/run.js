@@ -1,6 +1,6 @@
 import { soundsFor } from '../../music/band/styles.js';
 import { SAMPLE_RATE } from '../../music/sound/renderer.js';
-import { createBreather } from '../../utils/slices.js';
+import { MIN_SLICE_MS, createTimeSlicer } from '../../utils/slices.js';
 import { createLiveBand, getBeatSeconds } from './liveBand.js';
 import { SLICE_FRAMES, startStream } from './stream.js';
 
@@ -13,14 +13,14 @@ const loadSounds = (samples, settings) => samples.load(Object.values(soundsFor(s
 
 /** Resolves to a live band whose first seconds are composed and cached, for `startRun`. */
 export async function warmUp({ samples }, course, start, signal) {
-  const breathe = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal, MIN_SLICE_MS);
   const band = createLiveBand(await loadSounds(samples, course.settings), course, start);
-  await breathe();
-  await band.prepare(WARM_UP_FRAMES, breathe);
+  await yieldIfDue();
+  await band.prepare(WARM_UP_FRAMES, yieldIfDue);
   // The output is discarded. Rendering caches the sustained part of each note, and warms the JIT.
   for (let frame = 0; frame < WARM_UP_FRAMES; frame += SLICE_FRAMES) {
     band.read(frame, SLICE_FRAMES);
-    await breathe();
+    await yieldIfDue();
   }
   return band;
 }

@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '../../music/sound/renderer.js';
-import { createBreather } from '../../utils/slices.js';
+import { MIN_SLICE_MS, createTimeSlicer } from '../../utils/slices.js';
 import { createChunkQueue, framesIn } from './chunkQueue.js';
 
 /**
@@ -28,7 +28,7 @@ export const CHANGE_BATCH_MS = 40;
  * `onEnd` is given 'finished', 'interrupted' or 'failed', unless the stream was stopped first.
  */
 export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd }) {
-  const breathe = createBreather();
+  const yieldIfDue = createTimeSlicer(undefined, MIN_SLICE_MS);
   const line = speaker.open(fromFrame, {
     onProgress() {
       endWait?.();
@@ -65,7 +65,7 @@ export function startStream(speaker, source, { fromFrame = 0, onProgress, onEnd 
     if (!isOver && nextFrame - line.position() < LOW_FRAMES) return;
     return new Promise((resolve) => {
       endWait = resolve;
-      breathe().then(resolve);
+      yieldIfDue().then(resolve);
     });
   }
 

@@ -1,5 +1,5 @@
 import { readFields } from '../../music/formats/record.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 
 /**
  * @typedef {object} Duplicate The stored song that has the title and composer of a candidate.
@@ -25,7 +25,7 @@ function getComparisonKeys(record) {
  * @returns {Promise<Map<string, Duplicate>>} By candidate id. An identical chart is preferred.
  */
 export async function findDuplicates(candidates, entries, signal) {
-  const yieldIfDue = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const entriesByName = new Map();
   const entriesByChart = new Map();
   for (const entry of entries.values()) {

@@ -1,6 +1,6 @@
 import { readChartsInSteps } from '../../music/formats/readCharts.js';
 import { writeRecord } from '../../music/formats/record.js';
-import { createBreather } from '../../utils/slices.js';
+import { createTimeSlicer } from '../../utils/slices.js';
 import { getSongRow } from '../../utils/songRows.js';
 
 /**
@@ -33,7 +33,7 @@ export async function readBatch(text, { newId, signal, onProgress }) {
     return candidatesByContent.get(content).id;
   }
 
-  const yieldIfDue = createBreather(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const steps = readChartsInSteps(text, getCandidateId);
   let step = steps.next();
   while (!step.done) {
