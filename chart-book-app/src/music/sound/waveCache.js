@@ -1,7 +1,7 @@
 import { MEGABYTE } from '../limits.js';
 import { createWave, fillWave } from './wave.js';
 
-const MAX_CACHE_BYTES = 20 * MEGABYTE;
+const MAX_CACHE_BYTES = 18 * MEGABYTE;
 const MIDI_PITCH_COUNT = 128;
 
 /** An LRU cache of resampled waves, so that a repeated note costs only a multiply-add a frame. */
