@@ -10,9 +10,22 @@ const DEFAULT_TITLE = 'Untitled';
 export const shortened = (name, length) =>
   name.length > length ? name.slice(0, length).replace(/[\ud800-\udbff]$/, '') : name;
 
-// Without a count or a jump no song within the written limit can pass the played one.
+// Plain repeats, up to three endings and an outro play a measure at most this many times.
+const MAX_PLAIN_PLAY_COUNT = 5;
+
+/** An upper bound on the length of the play order, which is much cheaper than computing it. */
+function getMaxPlayedCount(measures) {
+  let count = measures.length * MAX_PLAIN_PLAY_COUNT;
+  for (const { repeatCount, jump, ending } of measures) {
+    if (repeatCount) count *= repeatCount;
+    if (ending > 3) count *= ending;
+    if (jump) count *= 2;
+  }
+  return count;
+}
+
 const isPlayable = (song) =>
-  !song.measures.some((measure) => measure.repeatCount || measure.jump || measure.ending > 3) ||
+  getMaxPlayedCount(song.measures) <= LIMITS.playedMeasures ||
   playOrder(song).length <= LIMITS.playedMeasures;
 
 const ranged = (range, code) => z.number(code).overwrite((value) => clamp(value, range));

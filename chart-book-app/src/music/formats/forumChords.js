@@ -58,6 +58,14 @@ const CHORD_SUFFIX = new RegExp(
 );
 const ADDED_DEGREES = /^([b#]?([245679]|11|13))+$/;
 
+/** These follow most chords and cannot start a suffix, so CHORD_SUFFIX need not run. */
+const isCommonTerminator = (character) =>
+  character === ' ' ||
+  character === ',' ||
+  character === '|' ||
+  character === '(' ||
+  character === ')';
+
 function resolveQuality(listedQuality, [, freeText, spelledText]) {
   if (freeText !== undefined) return freeText.trim();
   if (!spelledText) return listedQuality;
@@ -75,7 +83,7 @@ export function readForumChord(chart, startIndex, beat) {
   let quality = matchLongestToken(QUALITY_TRIE, chart, startIndex + root.length);
   let endIndex = startIndex + root.length + quality.length;
   let bass;
-  if (chart[endIndex] !== ' ' && chart[endIndex] !== ',') {
+  if (!isCommonTerminator(chart[endIndex])) {
     CHORD_SUFFIX.lastIndex = endIndex;
     const suffixMatch = CHORD_SUFFIX.exec(chart);
     quality = resolveQuality(quality, suffixMatch);

@@ -33,8 +33,9 @@ function getScrambledCodes(text, startIndex) {
 /** Overwrites each occurrence of `pattern` with `replacement`, which has the same length. */
 function replaceCodesInPlace(codes, pattern, replacement) {
   const firstCode = pattern.charCodeAt(0);
-  for (let index = 0; index <= codes.length - pattern.length; index++) {
-    if (codes[index] !== firstCode) continue;
+  const maxIndex = codes.length - pattern.length;
+  let index = codes.indexOf(firstCode);
+  for (; index >= 0 && index <= maxIndex; index = codes.indexOf(firstCode, index + 1)) {
     let matchLength = 1;
     while (
       matchLength < pattern.length &&
