@@ -26,6 +26,15 @@ const songChanges = (id, song, settings) => [
   entryChange(id, (entry) => (settings ? withSettings(entry, settings) : entry)),
 ];
 
+/** Returns the record of the song or exercise `id` from the store's state. */
+export const selectRecord = ({ entries }, id) => (findExercise(id) ?? entries.get(id))?.record;
+
+/** Returns the changed settings of song `id`, including those that are not stored yet. */
+export const selectSettingChanges = ({ entries, unsavedSettings }, id) => ({
+  ...entries.get(id)?.settings,
+  ...unsavedSettings[id],
+});
+
 // Each action that writes tells the user of a failure itself, and then resolves to false or null.
 export function createSongStore({ storage, newId, takeFiles }, { notices, playlists }) {
   const save = createSaver(storage, notices);

@@ -6,6 +6,7 @@ import { settingsFor, soundingKeyOf } from '../music/chart/songSettings.js';
 import { readRecord } from '../music/formats/record.js';
 import { displayedKey } from '../music/theory/keys.js';
 import { usePlaylists, usePreferences, useSongs } from './hooks.js';
+import { selectRecord, selectSettingChanges } from './songStore.js';
 
 /**
  * @typedef {object} OpenSong
@@ -22,14 +23,10 @@ import { usePlaylists, usePreferences, useSongs } from './hooks.js';
 /** @returns {OpenSong|null} A song or an exercise, or null if it is gone or cannot be read. */
 export function useOpenSong(id, playlistId) {
   const exercise = findExercise(id);
-  const record = useSongs((state) => (exercise ?? state.entries.get(id))?.record);
+  const record = useSongs((state) => selectRecord(state, id));
   // As text, so that a change counts once and not again when its write comes back.
   const changes = useSongs((state) =>
-    JSON.stringify({
-      ...state.entries.get(id)?.settings,
-      ...state.unsavedSettings[id],
-      updatedAt: undefined,
-    })
+    JSON.stringify({ ...selectSettingChanges(state, id), updatedAt: undefined })
   );
   const changeSettings = useSongs((state) => state.changeSettings);
   const pinnedKey = usePlaylists((state) => state.entries.get(playlistId)?.pinnedKeys?.[id]);

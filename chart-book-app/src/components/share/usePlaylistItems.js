@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
-import { findExercise } from '../../music/chart/exercises.js';
 import { settingsFor, soundingKeyOf } from '../../music/chart/songSettings.js';
 import { readRecord } from '../../music/formats/record.js';
 import { useStores } from '../../stores/hooks.js';
+import { selectRecord, selectSettingChanges } from '../../stores/songStore.js';
 import { mapInSlices } from '../../utils/mapInSlices.js';
 
-function loadItem(id, { entries, unsavedSettings }, pinnedKey) {
-  const record = (findExercise(id) ?? entries.get(id))?.record;
+function loadItem(id, songState, pinnedKey) {
+  const record = selectRecord(songState, id);
   const song = record && readRecord(record).song;
   if (!song) return null;
-  const settings = settingsFor(song, { ...entries.get(id)?.settings, ...unsavedSettings[id] });
+  const settings = settingsFor(song, selectSettingChanges(songState, id));
   return { song, settings, soundingKey: soundingKeyOf(song, settings, pinnedKey) };
 }
 
