@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +9,10 @@ import Button from '../common/Button.js';
 import { useHardwareBack } from '../common/useHardwareBack.js';
 import { useSelection } from '../common/useSelection.js';
 import Words from '../common/Words.js';
+import VirtualList from '../common/VirtualList.js';
 import CandidateCard from './CandidateCard.js';
 import ChartPreviewSheet from './ChartPreviewSheet.js';
 import PreviewListHeader from './PreviewListHeader.js';
-
-const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 const getId = ({ id }) => id;
 
@@ -86,13 +84,12 @@ export default function ImportPreview() {
         )}
       </BackHeader>
       <View style={[styles.list, isSaving && styles.inactive]}>
-        <FlashList
+        <VirtualList
           data={rows}
           renderItem={renderRow}
           keyExtractor={getId}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
           contentContainerStyle={styles.listContent}
           ListHeaderComponent={<PreviewListHeader query={query} onChangeQuery={setQuery} />}
           ListEmptyComponent={<Words look="secondary">{t('importing.noMatch')}</Words>}

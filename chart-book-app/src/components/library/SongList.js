@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
+import VirtualList from '../common/VirtualList.js';
 import SongCard from './SongCard.js';
 
 const getRowId = (row) => row.id;
-const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 /** With a `selection`, a set of ids, the rows are checkboxes. */
 export default function SongList({ rows, selection, onPress, onLongPress, ...rest }) {
@@ -19,13 +18,12 @@ export default function SongList({ rows, selection, onPress, onLongPress, ...res
     [selection, onPress, onLongPress]
   );
   return (
-    <FlashList
+    <VirtualList
       testID="song-list"
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowId}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
       showsVerticalScrollIndicator={false}
       {...rest}
     />

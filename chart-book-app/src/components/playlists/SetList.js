@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../constants/look.js';
 import { usePlaylists } from '../../stores/hooks.js';
 import SwitchRow from '../common/SwitchRow.js';
+import VirtualList from '../common/VirtualList.js';
 import EntryCard from './EntryCard.js';
 import EntrySheet from './EntrySheet.js';
 import PagedDragList from './PagedDragList.js';
 
 // Draggable rows are slow to mount, so a longer playlist is virtualized until reordering is enabled.
 const MAX_ALWAYS_DRAGGABLE_COUNT = 20;
-const SCROLL_ANCHORING_DISABLED = { disabled: true };
 
 /** The song `rows` of `playlist`, in playing order. */
 export default function SetList({ playlist: { id, songIds, pinnedKeys }, rows, onOpen }) {
@@ -55,10 +54,9 @@ export default function SetList({ playlist: { id, songIds, pinnedKeys }, rows, o
       {isDraggable ? (
         <PagedDragList items={rows} renderItem={renderItem} onMove={handleMove} />
       ) : (
-        <FlashList
+        <VirtualList
           data={rows}
           renderItem={renderItem}
-          maintainVisibleContentPosition={SCROLL_ANCHORING_DISABLED}
           contentContainerStyle={styles.listContent}
         />
       )}
