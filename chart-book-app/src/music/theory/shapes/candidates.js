@@ -1,9 +1,9 @@
 import { holdsAll, toneSet } from '../chordTones.js';
 import { placeEffort } from './effort.js';
 import { fingered, heldWith } from './fingering.js';
-import { gripsOn } from './grips.js';
-import { listedShapes } from './listed.js';
-import { MUTED, TUNINGS, frettedPitches, toneAt } from './neck.js';
+import { findGrips } from './grips.js';
+import { findListedShapes } from './listed.js';
+import { MUTED, TUNINGS, frettedPitches, matchesTones, toneAt } from './neck.js';
 import { searchNeck } from './search.js';
 
 /**
@@ -16,11 +16,6 @@ import { searchNeck } from './search.js';
 const TOP_FOUR_STRINGS_FROM = 2;
 const SEARCHED_TO_FINGER = 16;
 
-function soundsRight(frets, tuning, { allowed, needed }) {
-  const tones = frets.reduce((sum, fret, string) => sum | toneAt(tuning[string], fret), 0);
-  return holdsAll(allowed, tones) && holdsAll(tones, needed);
-}
-
 /** High on the neck, an open string can lie under the note that was meant as the bass. */
 const keepsItsBass = (frets, tuning, { first }) =>
   holdsAll(first, toneSet([Math.min(...frettedPitches(frets, tuning))]));
@@ -30,7 +25,8 @@ function onItsBass({ frets, fingers, source }, tuning, target) {
   // Barres are often listed across all six strings, though the bass note is on the fifth.
   const trimmed = frets.map((fret, string) => (string < bassString ? MUTED : fret));
   if (bassString < 0 || bassString > TOP_FOUR_STRINGS_FROM) return [];
-  if (!soundsRight(trimmed, tuning, target) || !keepsItsBass(trimmed, tuning, target)) return [];
+  if (!matchesTones(trimmed, 0, tuning, target) || !keepsItsBass(trimmed, tuning, target))
+    return [];
   const shape = heldWith(trimmed, fingers) ?? fingered(trimmed);
   return shape ? [{ shape, source }] : [];
 }
@@ -38,10 +34,10 @@ function onItsBass({ frets, fingers, source }, tuning, target) {
 /** The shapes that players know, where their notes really are the target's. */
 export function knownCandidates(chord, instrument, target) {
   const tuning = TUNINGS[instrument];
-  const grips = instrument === 'guitar' ? gripsOn(chord.bass ?? chord.root) : [];
-  return [...grips, ...listedShapes(chord.root, instrument)]
-    .filter(({ frets }) => soundsRight(frets, tuning, target))
-    .flatMap((known) => onItsBass(known, tuning, target));
+  const grips = instrument === 'guitar' ? findGrips(chord.bass ?? chord.root, target) : [];
+  return [...grips, ...findListedShapes(chord.root, instrument, target)].flatMap((known) =>
+    onItsBass(known, tuning, target)
+  );
 }
 
 /** The most promising shapes on the whole neck. Only these few are worth fingering. */

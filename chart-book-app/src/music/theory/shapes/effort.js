@@ -7,33 +7,39 @@ const SPAN_EFFORT = [0, 0.2, 0.8, 2.2];
 const THIN_EFFORT = [0, 0.1, 1.2, 4];
 const MUDDY_BELOW = 50;
 
-function muteEffort(frets) {
-  const played = frets.flatMap((fret, string) => (fret === MUTED ? [] : [string]));
-  const [first, last] = [played[0], played.at(-1)];
-  const gaps = last - first + 1 - played.length;
+const isPlayed = (fret) => fret !== MUTED;
+
+function getMuteEffort(frets, playedCount) {
+  const first = frets.findIndex(isPlayed);
+  const last = frets.findLastIndex(isPlayed);
+  const gaps = last - first + 1 - playedCount;
   // The finger on the bass note damps the next string by itself.
   const isDamped = frets[first] > 0 && frets[first + 1] === MUTED;
   return THIN_EFFORT[first] + 0.45 * (frets.length - 1 - last) + gaps * (isDamped ? 0.9 : 2.5);
 }
 
-function roughness(pitches) {
-  const rising = [...pitches].sort((a, b) => a - b);
-  return rising.slice(1).reduce((sum, pitch, below) => {
-    const gap = pitch - rising[below];
-    return sum + (gap === 1 ? 1 : 0) + (gap < 4 && pitch < MUDDY_BELOW ? 1.5 : 0);
-  }, 0);
+function getRoughness(pitches) {
+  const sorted = [...pitches].sort((a, b) => a - b);
+  let roughness = 0;
+  for (let index = 1; index < sorted.length; index++) {
+    const interval = sorted[index] - sorted[index - 1];
+    if (interval === 1) roughness += 1;
+    if (interval < 4 && sorted[index] < MUDDY_BELOW) roughness += 1.5;
+  }
+  return roughness;
 }
 
 /** How far frets are from easy and clear, whatever the fingers: 0 is open strings that ring. */
 export function placeEffort(frets, tuning) {
   const { lowest, highest } = pressedRange(frets);
+  const pitches = frettedPitches(frets, tuning);
   const strandedOpenStrings = highest > 4 && frets.includes(0) ? 2.5 : 0;
   return (
     SPAN_EFFORT[highest - lowest] +
     0.35 * highest +
     strandedOpenStrings +
-    muteEffort(frets) +
-    roughness(frettedPitches(frets, tuning))
+    getMuteEffort(frets, pitches.length) +
+    getRoughness(pitches)
   );
 }
 

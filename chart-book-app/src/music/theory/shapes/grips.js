@@ -1,5 +1,5 @@
 import { mod12, pitchClass } from '../pitches.js';
-import { MUTED, TUNINGS } from './neck.js';
+import { MUTED, TUNINGS, matchesTones, transposeFrets } from './neck.js';
 
 // What guitar teachers give first, as frets and then fingers, each with its bass on the lowest
 // string played. They carry no names: a grip serves the chords whose notes it has.
@@ -37,7 +37,7 @@ const MOVABLE_GRIPS = [
   'x21233 021344, x31213 031214, x43141 032141, x31332 031442',
 ];
 
-const readGrips = (rows) =>
+const readGrips = (rows, source) =>
   rows
     .flatMap((row) => row.split(', '))
     .map((grip) => {
@@ -45,21 +45,24 @@ const readGrips = (rows) =>
         .split(' ')
         .map((marks) => [...marks].map((mark) => (mark === 'x' ? MUTED : Number(mark))));
       const rootString = frets.findIndex((fret) => fret !== MUTED);
-      return { frets, fingers, rootPitch: TUNINGS.guitar[rootString] + frets[rootString] };
+      return { frets, fingers, source, rootPitch: TUNINGS.guitar[rootString] + frets[rootString] };
     });
 
-const [openGrips, movableGrips] = [OPEN_GRIPS, MOVABLE_GRIPS].map(readGrips);
+const GRIPS = [...readGrips(OPEN_GRIPS, 'openGrip'), ...readGrips(MOVABLE_GRIPS, 'movableGrip')];
 
-/** The open grips on a root, and every movable one at its lowest place with no open string. */
-export function gripsOn(root) {
-  const shiftOf = ({ rootPitch }) => mod12(pitchClass(root) - rootPitch);
-  const placed = (source) => (grip) => ({
-    frets: grip.frets.map((fret) => (fret === MUTED ? fret : fret + shiftOf(grip))),
-    fingers: grip.fingers,
-    source,
-  });
-  return [
-    ...openGrips.filter((grip) => shiftOf(grip) === 0).map(placed('openGrip')),
-    ...movableGrips.map(placed('movableGrip')),
-  ];
+/**
+ * The grips on `bassNote` that sound `target`: the open ones, and each movable one at its lowest
+ * position without an open string.
+ */
+export function findGrips(bassNote, target) {
+  const bassPitchClass = pitchClass(bassNote);
+  const shapes = [];
+  for (const { frets, fingers, rootPitch, source } of GRIPS) {
+    const fretOffset = mod12(bassPitchClass - rootPitch);
+    if (source === 'openGrip' && fretOffset > 0) continue;
+    if (matchesTones(frets, fretOffset, TUNINGS.guitar, target)) {
+      shapes.push({ frets: transposeFrets(frets, fretOffset), fingers, source });
+    }
+  }
+  return shapes;
 }
