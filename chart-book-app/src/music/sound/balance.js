@@ -1,13 +1,18 @@
 import { GAIN_BITS } from './frames.js';
-import { WAVE_HEADROOM } from './wave.js';
 
-/** The places in the stereo image. Only the centre, which is for the low end, is kept dry. */
-export const SEATS = { centre: 0, farLeft: 1, left: 2, right: 3, farRight: 4 };
+/**
+ * @typedef {'dry'|'center'|'left'|'right'} BusName `dry` is centered and has no reverb, for the bass
+ *   and the kick.
+ */
+
+/** The mixdown adds a side bus twice to its own channel and once to the other, a pan of 6 dB. */
+const SIDE_BUS_GAIN = Math.sqrt(2 / (2 ** 2 + 1));
+const BUS_GAINS = { dry: 1, center: 1, left: SIDE_BUS_GAIN, right: SIDE_BUS_GAIN };
 
 const MASTER_DECIBELS = -20;
-const USUAL_VELOCITY = 90;
+const REFERENCE_VELOCITY = 90;
 const VELOCITY_CURVE = 1.6;
-const USUAL_VOLUME = 80;
+const DEFAULT_VOLUME = 80;
 const VOLUME_CURVE = 1.5;
 
 /** All clips start equally loud, so these make up for how many notes sound and how long they last. */
@@ -36,26 +41,25 @@ export const SOUND_DECIBELS = {
   'organ-bass': -1,
 };
 
-export function volumeOf(mixer, role) {
-  const { volume = USUAL_VOLUME, muted = false } = mixer?.[role] ?? {};
-  return muted ? 0 : (volume / USUAL_VOLUME) ** VOLUME_CURVE;
+/** The linear gain that `mixer` gives to `role`. */
+export function getRoleGain(mixer, role) {
+  const { volume = DEFAULT_VOLUME, muted = false } = mixer?.[role] ?? {};
+  return muted ? 0 : (volume / DEFAULT_VOLUME) ** VOLUME_CURVE;
 }
 
-export function gainOf(velocity, decibels, volume) {
-  const level = 10 ** ((MASTER_DECIBELS + decibels) / 20) / WAVE_HEADROOM;
-  const force = (velocity / USUAL_VELOCITY) ** VELOCITY_CURVE;
-  return (level * force * volume * (1 << GAIN_BITS) + 0.5) | 0;
+/** Combines the factors of a voice's level into an integer with GAIN_BITS fractional bits. */
+export function getVoiceGain(velocity, decibels, linearGain, busName) {
+  const level = 10 ** ((MASTER_DECIBELS + decibels) / 20) * BUS_GAINS[busName];
+  const velocityGain = (velocity / REFERENCE_VELOCITY) ** VELOCITY_CURVE;
+  return (level * velocityGain * linearGain * (1 << GAIN_BITS) + 0.5) | 0;
 }
 
-/** A chord is spread from its low notes to its high, leaning left. The extra part mirrors it. */
-const SEATS_BY_REGISTER = {
-  comp: [SEATS.right, SEATS.left, SEATS.farLeft],
-  extra: [SEATS.right, SEATS.farRight, SEATS.farRight],
-  bass: [SEATS.centre, SEATS.centre, SEATS.centre],
-};
+/** Chord notes below this MIDI pitch are centered, and the others are panned. */
+const MIN_PANNED_PITCH = 64;
 
-export function seatOf({ role, pitch }) {
-  const [low, middle, high] = SEATS_BY_REGISTER[role] ?? SEATS_BY_REGISTER.comp;
-  if (pitch < 57) return low;
-  return pitch < 66 ? middle : high;
+/** @returns {BusName} */
+export function selectBus({ role, pitch }) {
+  if (role === 'bass') return 'dry';
+  if (pitch < MIN_PANNED_PITCH) return 'center';
+  return role === 'extra' ? 'right' : 'left';
 }

@@ -1,5 +1,4 @@
-import { SEATS } from './balance.js';
-import { BLOCK_FRAMES } from './frames.js';
+import { BLOCK_FRAMES, BLOCK_PAIRS } from './frames.js';
 
 // Waves and buses hold packed frame pairs (see PAIR_SCALE), so an index is half a frame number.
 
@@ -13,23 +12,16 @@ function getEnvelope({ start, crest, stop, fade }, frame) {
   return level * level;
 }
 
-const getWaveOffset = (voice, block) => (block - voice.start) >> 1;
-
-const getBlockGain = (voice, block) => (voice.gain * getEnvelope(voice, block)) | 0;
-
 /** Adds `voice` from `startFrame` to `endFrame`, along a linear segment of its envelope. */
 function addRamp(bus, block, voice, startFrame, endFrame) {
   const rampBits = RAMP_BITS;
-  const { pairs } = voice.wave;
-  const offset = getWaveOffset(voice, block);
-  const startIndex = (startFrame - block) >> 1;
-  const endIndex = (endFrame - block) >> 1;
+  const output = bus.subarray((startFrame - block) >> 1, (endFrame - block) >> 1);
+  const input = voice.wave.pairs.subarray((startFrame - voice.start) >> 1);
   const scale = voice.gain * (1 << rampBits);
   let gain = (getEnvelope(voice, startFrame) * scale) | 0;
-  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / (endIndex - startIndex)) | 0;
-  for (let i = startIndex; i < endIndex; i++) {
-    bus[i] += pairs[offset + i] * (gain >> rampBits);
-    gain += slope;
+  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / output.length) | 0;
+  for (let i = 0, end = output.length; i < end; i++, gain += slope) {
+    output[i] += input[i] * (gain >> rampBits);
   }
 }
 
@@ -42,54 +34,48 @@ function addEnvelopedVoice(bus, block, voice) {
   if (breakpoint < endFrame) addRamp(bus, block, voice, breakpoint, endFrame);
 }
 
-function addOneVoice(bus, block, voice) {
-  const { pairs } = voice.wave;
-  const offset = getWaveOffset(voice, block);
-  const gain = getBlockGain(voice, block);
-  for (let i = 0, end = bus.length; i < end; i++) bus[i] += pairs[offset + i] * gain;
+function sumOne(bus, a, gainA) {
+  for (let i = 0, end = bus.length; i < end; i++) bus[i] = gainA * a[i];
 }
 
-function addTwoVoices(bus, block, a, b) {
-  const pairsA = a.wave.pairs;
-  const pairsB = b.wave.pairs;
-  const offsetA = getWaveOffset(a, block);
-  const offsetB = getWaveOffset(b, block);
-  const gainA = getBlockGain(a, block);
-  const gainB = getBlockGain(b, block);
+function sumTwo(bus, a, gainA, b, gainB) {
+  for (let i = 0, end = bus.length; i < end; i++) bus[i] = gainA * a[i] + gainB * b[i];
+}
+
+function sumThree(bus, a, gainA, b, gainB, c, gainC) {
   for (let i = 0, end = bus.length; i < end; i++) {
-    bus[i] += pairsA[offsetA + i] * gainA + pairsB[offsetB + i] * gainB;
+    bus[i] = gainA * a[i] + gainB * b[i] + gainC * c[i];
   }
 }
 
-function addFourVoices(bus, block, a, b, c, d) {
-  const pairsA = a.wave.pairs;
-  const pairsB = b.wave.pairs;
-  const pairsC = c.wave.pairs;
-  const pairsD = d.wave.pairs;
-  const offsetA = getWaveOffset(a, block);
-  const offsetB = getWaveOffset(b, block);
-  const offsetC = getWaveOffset(c, block);
-  const offsetD = getWaveOffset(d, block);
-  const gainA = getBlockGain(a, block);
-  const gainB = getBlockGain(b, block);
-  const gainC = getBlockGain(c, block);
-  const gainD = getBlockGain(d, block);
+function sumFour(bus, a, gainA, b, gainB, c, gainC, d, gainD) {
   for (let i = 0, end = bus.length; i < end; i++) {
-    bus[i] +=
-      pairsA[offsetA + i] * gainA +
-      pairsB[offsetB + i] * gainB +
-      pairsC[offsetC + i] * gainC +
-      pairsD[offsetD + i] * gainD;
+    bus[i] = gainA * a[i] + gainB * b[i] + gainC * c[i] + gainD * d[i];
   }
 }
 
-/** Empties `voices` into `bus`. They are summed in groups, because a store costs more than an add. */
-function addConstantVoices(bus, block, voices) {
-  while (voices.length >= 4) {
-    addFourVoices(bus, block, voices.pop(), voices.pop(), voices.pop(), voices.pop());
+function sumFive(bus, a, gainA, b, gainB, c, gainC, d, gainD, e, gainE) {
+  for (let i = 0, end = bus.length; i < end; i++) {
+    bus[i] = gainA * a[i] + gainB * b[i] + gainC * c[i] + gainD * d[i] + gainE * e[i];
   }
-  if (voices.length >= 2) addTwoVoices(bus, block, voices.pop(), voices.pop());
-  if (voices.length > 0) addOneVoice(bus, block, voices.pop());
+}
+
+/** By the number of inputs. Inputs are summed in groups, because a store costs more than an add. */
+const SUM_FUNCTIONS = [(bus) => bus.fill(0), sumOne, sumTwo, sumThree, sumFour, sumFive];
+const MAX_GROUP_SIZE = SUM_FUNCTIONS.length - 1;
+
+/** Overwrites `bus` with the sum of `voices`, each at its gain at the start of the block. */
+function sumConstantVoices(bus, block, voices) {
+  let operands = [];
+  for (const voice of voices) {
+    if (operands.length === 2 * MAX_GROUP_SIZE) {
+      SUM_FUNCTIONS[MAX_GROUP_SIZE](bus, ...operands);
+      operands = [bus, 1];
+    }
+    const input = voice.wave.pairs.subarray((block - voice.start) >> 1);
+    operands.push(input, (voice.gain * getEnvelope(voice, block)) | 0);
+  }
+  SUM_FUNCTIONS[operands.length / 2](bus, ...operands);
 }
 
 function hasConstantGain({ crest, stop, end, hasSteppedFade }, block) {
@@ -97,22 +83,28 @@ function hasConstantGain({ crest, stop, end, hasSteppedFade }, block) {
   return crest <= block && end >= blockEnd && (stop >= blockEnd || hasSteppedFade);
 }
 
-/** `buses` holds one block of mono frame pairs for each pan position. */
+/** `buses` holds one block of mono frame pairs for each BusName. */
 export function createBusMixer() {
-  const buses = Object.values(SEATS).map(() => new Float64Array(BLOCK_FRAMES / 2));
-  const constantVoicesByBus = buses.map(() => []);
+  const buses = {
+    dry: new Float64Array(BLOCK_PAIRS),
+    center: new Float64Array(BLOCK_PAIRS),
+    left: new Float64Array(BLOCK_PAIRS),
+    right: new Float64Array(BLOCK_PAIRS),
+  };
 
   /**
    * Fills `buses` for the block that starts at frame `block`. All `voices` must overlap it. Their
    * order affects floating-point rounding, so it must not depend on the span being rendered.
    */
   function sumVoices(voices, block) {
-    for (const bus of buses) bus.fill(0);
+    const constantVoices = { dry: [], center: [], left: [], right: [] };
+    const envelopedVoices = [];
     for (const voice of voices) {
-      if (hasConstantGain(voice, block)) constantVoicesByBus[voice.seat].push(voice);
-      else addEnvelopedVoice(buses[voice.seat], block, voice);
+      if (hasConstantGain(voice, block)) constantVoices[voice.busName].push(voice);
+      else envelopedVoices.push(voice);
     }
-    buses.forEach((bus, index) => addConstantVoices(bus, block, constantVoicesByBus[index]));
+    for (const name in buses) sumConstantVoices(buses[name], block, constantVoices[name]);
+    for (const voice of envelopedVoices) addEnvelopedVoice(buses[voice.busName], block, voice);
   }
 
   return { buses, sumVoices };

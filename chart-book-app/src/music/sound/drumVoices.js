@@ -12,10 +12,11 @@ const TAKES = [
 
 const MIN_PLAYBACK_RATE = 2 ** (Math.min(...TAKES.map(({ semitones }) => semitones)) / 12);
 
-const TONES = [
-  { upTo: 44, cutoff: 4500 },
-  { upTo: 84, cutoff: 9000 },
-  { upTo: Infinity, cutoff: 24000 },
+/** The limits lie between the velocities of ghost notes, light hits and full hits. */
+const VELOCITY_LAYERS = [
+  { maxVelocity: 48, cutoff: 4500 },
+  { maxVelocity: 72, cutoff: 9000 },
+  { maxVelocity: Infinity, cutoff: 20000 },
 ];
 
 /** A stroke this soon after another on the same drum is given a different take. */
@@ -77,9 +78,9 @@ export function playDrum(strokes, index, { bank, cache }) {
   const note = strokes[index];
   const drum = DRUMS_BY_KEY.get(note.pitch);
   const take = drum.swell ? toFrames(note.time) % TAKES.length : takeOf(strokes, index);
-  const toneIndex = TONES.findIndex(({ upTo }) => note.velocity <= upTo);
-  const wave = cache.getWave(note.sound, note.pitch, toneIndex * TAKES.length + take, () => {
-    const { cutoff } = TONES[toneIndex];
+  const layerIndex = VELOCITY_LAYERS.findIndex(({ maxVelocity }) => note.velocity <= maxVelocity);
+  const wave = cache.getWave(note.sound, note.pitch, layerIndex * TAKES.length + take, () => {
+    const { cutoff } = VELOCITY_LAYERS[layerIndex];
     const { semitones, brightness, decay } = TAKES[take];
     const clip = bank.getNamedClip(note.sound, drum.name);
     return { clip, semitones, cutoff: cutoff * brightness, decay: drum.swell ? Infinity : decay };
@@ -87,5 +88,5 @@ export function playDrum(strokes, index, { bank, cache }) {
   const { rise, hold, release } = drum.swell
     ? swellOf(note, drum.swell)
     : ringOf(strokes, index, drum);
-  return { wave, decibels: drum.decibels, seat: drum.seat, rise, hold, release };
+  return { wave, decibels: drum.decibels, busName: drum.busName, rise, hold, release };
 }

@@ -1,18 +1,24 @@
 import { Midi } from 'tonal';
 import { SOUNDS } from '../band/sounds.js';
-import { SOUND_DECIBELS, seatOf } from './balance.js';
+import { SOUND_DECIBELS, selectBus } from './balance.js';
 
-/** A softer note is duller: its cutoff is so many overtones up, and so many hertz more. */
-const TONES = [
-  { upTo: 54, overtones: 3, hertz: 700 },
-  { upTo: 84, overtones: 6, hertz: 2000 },
-  { upTo: Infinity, overtones: Infinity, hertz: 0 },
+/** From soft to loud. A layer's cutoff is `overtones` times the note's frequency, plus `hertz`. */
+const VELOCITY_LAYERS = [
+  { overtones: 3, hertz: 700 },
+  { overtones: 6, hertz: 2000 },
+  { overtones: Infinity, hertz: 0 },
 ];
+
+// The highest velocity of each layer. A role's unaccented notes fall in one layer, so that velocity
+// jitter does not change their tone.
+const CHORD_LAYER_LIMITS = [54, 84, Infinity];
+const BASS_LAYER_LIMITS = [54, 72, Infinity];
+
 const PALM_MUTE = { overtones: 2, hertz: 500, decay: 0.11 };
 const DEAD_DECIBELS = -7;
 
-// Cache layers that follow the indexes of TONES.
-const MUTED_LAYER = TONES.length;
+// Cache layers that follow the indexes of VELOCITY_LAYERS.
+const MUTED_LAYER = VELOCITY_LAYERS.length;
 const DEAD_LAYER = MUTED_LAYER + 1;
 
 /** The seconds that a note takes to stop once it is let go. */
@@ -27,10 +33,17 @@ const RELEASES = {
   strings: 0.5,
 };
 
-function ringingWave({ sound, pitch, velocity, touch }, { bank, cache }) {
-  const layer = touch === 'muted' ? MUTED_LAYER : TONES.findIndex(({ upTo }) => velocity <= upTo);
+function selectLayer({ role, velocity, touch }) {
+  if (touch === 'muted') return MUTED_LAYER;
+  const limits = role === 'bass' ? BASS_LAYER_LIMITS : CHORD_LAYER_LIMITS;
+  return limits.findIndex((maxVelocity) => velocity <= maxVelocity);
+}
+
+function getPitchedWave(note, { bank, cache }) {
+  const { sound, pitch } = note;
+  const layer = selectLayer(note);
   return cache.getWave(sound, pitch, layer, () => {
-    const tone = layer === MUTED_LAYER ? PALM_MUTE : TONES[layer];
+    const tone = layer === MUTED_LAYER ? PALM_MUTE : VELOCITY_LAYERS[layer];
     const clip = bank.findNearestClip(sound, pitch);
     const cutoff = tone.overtones * Midi.midiToFreq(pitch) + tone.hertz;
     return { clip, semitones: pitch - clip.pitch, cutoff, decay: tone.decay };
@@ -38,7 +51,7 @@ function ringingWave({ sound, pitch, velocity, touch }, { bank, cache }) {
 }
 
 /** Each string of a scratch gets a different speed, so that together they do not sound hollow. */
-function deadWave({ sound, pitch }, { bank, cache }) {
+function getDeadNoteWave({ sound, pitch }, { bank, cache }) {
   return cache.getWave(sound, pitch, DEAD_LAYER, () => {
     const clip = bank.getNamedClip(sound, 'dead');
     if (clip) return { clip, semitones: (pitch % 11) * 0.7 - 3.5 };
@@ -51,9 +64,9 @@ function deadWave({ sound, pitch }, { bank, cache }) {
 export function playPitched(note, sources) {
   const isDead = note.touch === 'dead';
   return {
-    wave: isDead ? deadWave(note, sources) : ringingWave(note, sources),
+    wave: isDead ? getDeadNoteWave(note, sources) : getPitchedWave(note, sources),
     decibels: SOUND_DECIBELS[note.sound] + (isDead ? DEAD_DECIBELS : 0),
-    seat: seatOf(note),
+    busName: selectBus(note),
     rise: 0,
     hold: note.duration,
     release: RELEASES[note.sound] ?? RELEASES[SOUNDS[note.sound].family],

@@ -3,7 +3,7 @@ import { BLOCK_FRAMES, toFrames } from './frames.js';
 import { createStereoMixer } from './mixdown.js';
 import { REVERB_FRAMES, createReverb } from './reverb.js';
 import { createVoicePlanner } from './voicePlanner.js';
-import { soundAlike, voicesBetween } from './voices.js';
+import { areVoicesEqual, listVoices } from './voices.js';
 import { createWaveCache } from './waveCache.js';
 
 export { SAMPLE_RATE } from './frames.js';
@@ -40,7 +40,7 @@ export function createRenderer(bank) {
   /** Whether the reverb's state already matches `voices` up to `block`, as for consecutive spans. */
   const isReverbPrimed = (voices, block) =>
     last?.block === block &&
-    (last.voices === voices || soundAlike(last.voices, voices, block - REVERB_FRAMES, block));
+    (last.voices === voices || areVoicesEqual(last.voices, voices, block - REVERB_FRAMES, block));
 
   function mixBlocks(voices, from, to) {
     const output = new Int32Array(to - from);
@@ -51,8 +51,8 @@ export function createRenderer(bank) {
       while (next < voices.length && voices[next].start < blockEnd) sounding.push(voices[next++]);
       removeEndedVoices(sounding, block);
       for (const { wave, start, end } of sounding) {
-        const needed = Math.min(end, blockEnd) - start;
-        if (wave.filled < needed) cache.fill(wave, needed, end - start);
+        const frameCount = Math.min(end, blockEnd) - start;
+        if (wave.filled <= frameCount) cache.fill(wave, frameCount, end - start);
       }
       reverb.advanceTo(block);
       sumVoices(sounding, block);
@@ -86,7 +86,7 @@ export function createRenderer(bank) {
 
     /** Resamples the start of a note ahead of time, so that rendering it is quicker. */
     prepare(note) {
-      for (const { wave, start, end } of voicesBetween([note], -Infinity, Infinity, {}, sources)) {
+      for (const { wave, start, end } of listVoices([note], -Infinity, Infinity, {}, sources)) {
         cache.fill(wave, Math.min(end - start, PREPARED_FRAMES), end - start);
       }
       cache.evictWaves(last?.voices ?? []);

@@ -1,132 +1,154 @@
-import { BLOCK_FRAMES, SAMPLE_RATE } from './frames.js';
+import { BLOCK_FRAMES, BLOCK_PAIRS, PAIR_SCALE } from './frames.js';
 
 // A feed-forward reverb at a quarter of the sample rate. A stage delays one of two signals and outputs
 // their sum and difference, so eight stages give each channel 256 decorrelated reflections. The
 // impulse response is finite, which lets a render start at any frame and still be exact.
-
-/** In quarter-rate samples. Their sum must be a multiple of BLOCK_SAMPLES. */
-const STAGE_DELAYS = [11, 27, 57, 119, 239, 471, 905, 1755];
-const RT60_SECONDS = 0.55;
-const WET_GAIN = 0.23;
+// Every array here holds packed pairs: see PAIR_SCALE.
 
 const DECIMATION = 4;
-const BLOCK_SAMPLES = BLOCK_FRAMES / DECIMATION;
+const DECIMATED_PAIRS = BLOCK_PAIRS / DECIMATION;
+
+/** In decimated pairs. Their sum must be a multiple of DECIMATED_PAIRS. */
+const STAGE_DELAYS = [5, 13, 29, 60, 119, 236, 453, 877];
 const TOTAL_DELAY = STAGE_DELAYS.reduce((sum, delay) => sum + delay);
-const RING_SAMPLES = 4096;
+
+/** The input pairs of the previous block that the decimation filter reads. */
+const HISTORY_PAIRS = 2;
 
 /** The impulse response, plus one block each for the pre-delay and for the filters' state. */
-export const REVERB_FRAMES = DECIMATION * TOTAL_DELAY + 2 * BLOCK_FRAMES;
+export const REVERB_FRAMES = 2 * DECIMATION * TOTAL_DELAY + 2 * BLOCK_FRAMES;
 
-/** The fractional bits of the reverb's output. */
-export const REVERB_FRACTION_BITS = 3;
-
-const STAGE_GAINS = STAGE_DELAYS.map(
-  (delay) => 0.001 ** ((DECIMATION * delay) / SAMPLE_RATE / RT60_SECONDS)
-);
-const NETWORK_GAIN = Math.sqrt(STAGE_GAINS.reduce((power, gain) => power * (1 + gain * gain), 1));
-/** With 12 fractional bits. */
-const SEND_GAIN = Math.round((WET_GAIN / NETWORK_GAIN) * (1 << 12));
-/** With 8 fractional bits. */
-const FIXED_STAGE_GAINS = STAGE_GAINS.map((gain) => Math.round(gain * (1 << 8)));
-
-/**
- * Low-passes and decimates `input` into `output`, which gains REVERB_FRACTION_BITS. The kernel is
- * 1 3 6 10 12 12 10 6 3 1, so each group of four frames contributes to three output samples.
- */
-function decimateInput(input, output, filterState) {
-  const gain = SEND_GAIN;
-  let { nextSum, secondNextSum } = filterState;
-  for (let i = 0, frame = 0, end = output.length; i < end; i++, frame += 4) {
-    const a = input[frame];
-    const b = input[frame + 1];
-    const c = input[frame + 2];
-    const d = input[frame + 3];
-    output[i] = ((nextSum + 10 * a + 6 * b + 3 * c + d) * gain) >> 15;
-    nextSum = (secondNextSum + 6 * a + 10 * b + 12 * (c + d)) | 0;
-    secondNextSum = (c + 3 * d) | 0;
-  }
-  filterState.nextSum = nextSum;
-  filterState.secondNextSum = secondNextSum;
+/** Decimates `input` into `output` with the low-pass kernel 1 1 3 3 3 3 1 1. */
+function createDecimator(arrays) {
+  return function decimate() {
+    const { input, output } = arrays;
+    const pairScale = PAIR_SCALE;
+    const inversePairScale = 1 / PAIR_SCALE;
+    let a = input[0];
+    let b = input[1];
+    for (let i = 0, j = HISTORY_PAIRS, end = output.length; i < end; i++, j += DECIMATION) {
+      const c = input[j];
+      const d = input[j + 1];
+      const first = a + (d + (b + c) * 3);
+      a = input[j + 2];
+      b = input[j + 3];
+      const second = c + (b + (d + a) * 3);
+      // With the gains of the kernel, the stages and `interpolate`, this shift gives -12.5 dB in all.
+      output[i] =
+        (first >> 15) +
+        ((first * inversePairScale) >> 15) +
+        pairScale * ((second >> 15) + ((second * inversePairScale) >> 15));
+    }
+  };
 }
 
 /**
- * Applies four stages, from `firstStage`, to `sums` in place. All delay lines share `ring`: a stage
- * overwrites the sample it has read with the difference, which the next stage reads after its delay.
- * The stages are unrolled because array access dominates the cost in an interpreter.
- * @returns {number} The ring position at which the last of these stages wrote its first sample.
+ * Runs the stages from `tap0` to `sums` (the left channel) and `tap8` (the right). The taps are views
+ * of one delay line: a stage overwrites the pair that it has read with the difference, which the next
+ * stage reads after its own delay.
  */
-function applyFourStages(sums, ring, position, firstStage) {
-  const mask = RING_SAMPLES - 1;
-  const tapA = position - STAGE_DELAYS[firstStage];
-  const tapB = tapA - STAGE_DELAYS[firstStage + 1];
-  const tapC = tapB - STAGE_DELAYS[firstStage + 2];
-  const tapD = tapC - STAGE_DELAYS[firstStage + 3];
-  const gainA = FIXED_STAGE_GAINS[firstStage];
-  const gainB = FIXED_STAGE_GAINS[firstStage + 1];
-  const gainC = FIXED_STAGE_GAINS[firstStage + 2];
-  const gainD = FIXED_STAGE_GAINS[firstStage + 3];
-  for (let i = 0, end = sums.length; i < end; i++) {
-    let sum = sums[i];
+function createDiffuser(arrays) {
+  return function diffuse() {
+    const { tap0, tap1, tap2, tap3, tap4, tap5, tap6, tap7, tap8, sums } = arrays;
+    for (let i = 0, end = sums.length; i < end; i++) {
+      let sum = tap0[i];
 
-    let index = (tapA + i) & mask;
-    let delayed = (ring[index] * gainA) >> 8;
-    ring[index] = sum - delayed;
-    sum += delayed;
+      let delayed = tap1[i];
+      tap1[i] = sum - delayed;
+      sum += delayed;
 
-    index = (tapB + i) & mask;
-    delayed = (ring[index] * gainB) >> 8;
-    ring[index] = sum - delayed;
-    sum += delayed;
+      delayed = tap2[i];
+      tap2[i] = sum - delayed;
+      sum += delayed;
 
-    index = (tapC + i) & mask;
-    delayed = (ring[index] * gainC) >> 8;
-    ring[index] = sum - delayed;
-    sum += delayed;
+      delayed = tap3[i];
+      tap3[i] = sum - delayed;
+      sum += delayed;
 
-    index = (tapD + i) & mask;
-    delayed = (ring[index] * gainD) >> 8;
-    ring[index] = sum - delayed;
-    sums[i] = sum + delayed;
+      delayed = tap4[i];
+      tap4[i] = sum - delayed;
+      sum += delayed;
+
+      // Packed pairs allow only integer gains, so the last three delays are attenuated by amplifying
+      // the undelayed signal. The factors approximate an RT60 of 0.55 seconds.
+      delayed = tap5[i];
+      tap5[i] = sum - delayed;
+      sum = (sum + delayed) * 2;
+
+      delayed = tap6[i];
+      tap6[i] = sum - delayed;
+      sum = (sum + delayed) * 3;
+
+      delayed = tap7[i];
+      tap7[i] = sum - delayed;
+      sum = (sum + delayed) * 6;
+
+      delayed = tap8[i];
+      tap8[i] = sum - delayed;
+      sums[i] = sum + delayed;
+    }
+  };
+}
+
+/**
+ * Upsamples `input` into `output`, which must hold the previous block, with a gain of 2. It
+ * interpolates linearly to half the sample rate, and gives both frames of a pair the same value.
+ */
+function interpolate(input, output) {
+  const bothFrames = 1 + PAIR_SCALE;
+  const inversePairScale = 1 / PAIR_SCALE;
+  let second = output[output.length - 1] / 2;
+  for (let i = 0, j = 0, end = input.length; i < end; i++, j += DECIMATION) {
+    const pair = input[i];
+    const first = bothFrames * (pair | 0);
+    output[j] = second + first;
+    output[j + 1] = first + first;
+    second = bothFrames * ((pair * inversePairScale) | 0);
+    output[j + 2] = first + second;
+    output[j + 3] = second + second;
   }
-  return tapD & mask;
+}
+
+/** Returns one block of `delayLine` at its input (`tap0`) and after each stage (`tap1` to `tap8`). */
+function createTaps(delayLine) {
+  let offset = TOTAL_DELAY;
+  const entries = [0, ...STAGE_DELAYS].map((delay, index) => {
+    offset -= delay;
+    return [`tap${index}`, delayLine.subarray(offset, offset + DECIMATED_PAIRS)];
+  });
+  return Object.fromEntries(entries);
 }
 
 export function createReverb() {
-  const input = new Int32Array(BLOCK_FRAMES);
-  const ring = new Int32Array(RING_SAMPLES);
-  const left = new Int32Array(BLOCK_SAMPLES + 1);
-  const right = new Int32Array(BLOCK_SAMPLES + 1);
-  const sums = left.subarray(1);
-  let filterState;
-  let position;
-  let currentBlock;
+  const sendWithHistory = new Float64Array(HISTORY_PAIRS + BLOCK_PAIRS);
+  const delayLine = new Float64Array(TOTAL_DELAY + DECIMATED_PAIRS);
+  const sums = new Float64Array(DECIMATED_PAIRS);
+  const wetLeft = new Float64Array(BLOCK_PAIRS);
+  const wetRight = new Float64Array(BLOCK_PAIRS);
+  const taps = createTaps(delayLine);
+  const decimate = createDecimator({ input: sendWithHistory, output: taps.tap0 });
+  const diffuse = createDiffuser({ ...taps, sums });
+  let currentBlock = null;
 
   function reset() {
-    for (const samples of [input, ring, left, right]) samples.fill(0);
-    filterState = { nextSum: 0, secondNextSum: 0 };
-    position = 0;
+    for (const pairs of [sendWithHistory, delayLine, wetLeft, wetRight]) pairs.fill(0);
     currentBlock = null;
   }
 
   /**
-   * Computes `left` and `right` for the block that starts at frame `block`, from the `input` of the
-   * block before it. Repeating a block has no effect, because two spans can share one.
+   * Computes `wetLeft` and `wetRight` for the block that starts at frame `block`, from the `send` of
+   * the previous block. Repeating a block has no effect, because two spans can share one.
    */
   function advanceTo(block) {
     if (block === currentBlock) return;
     currentBlock = block;
-    position = (position + BLOCK_SAMPLES) % RING_SAMPLES;
-    left[0] = left[BLOCK_SAMPLES];
-    right[0] = right[BLOCK_SAMPLES];
-
-    decimateInput(input, sums, filterState);
-    ring.set(sums, position);
-    const middleTap = applyFourStages(sums, ring, position, 0);
-    const lastTap = applyFourStages(sums, ring, middleTap, 4);
-    right.set(ring.subarray(lastTap, lastTap + BLOCK_SAMPLES), 1);
+    delayLine.copyWithin(0, DECIMATED_PAIRS);
+    decimate();
+    sendWithHistory.copyWithin(0, BLOCK_PAIRS);
+    diffuse();
+    interpolate(sums, wetLeft);
+    interpolate(taps.tap8, wetRight);
   }
 
-  reset();
-  // Index 0 of `left` and `right` repeats the last sample of the block before.
-  return { input, left, right, advanceTo, reset };
+  return { send: sendWithHistory.subarray(HISTORY_PAIRS), wetLeft, wetRight, advanceTo, reset };
 }

@@ -1,12 +1,12 @@
 import { SAMPLE_RATE } from './frames.js';
-import { voicesBetween } from './voices.js';
+import { listVoices } from './voices.js';
 
-const LOOKAHEAD_FRAMES = SAMPLE_RATE;
+const LOOKAHEAD_FRAMES = 4 * SAMPLE_RATE;
 
 const hasSameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 /**
- * Memoises `voicesBetween`, which would otherwise dominate the cost of short spans. It compares
+ * Memoises `listVoices`, which would otherwise dominate the cost of short spans. It compares
  * notes and mixers by identity, so callers must not mutate them.
  */
 export function createVoicePlanner(sources) {
@@ -18,7 +18,7 @@ export function createVoicePlanner(sources) {
     if (isCovered && plan.mixer === mixer && hasSameItems(plan.notes, notes)) return plan.voices;
 
     const horizon = endFrame + LOOKAHEAD_FRAMES;
-    const voices = voicesBetween(notes, startFrame, horizon, mixer, sources);
+    const voices = listVoices(notes, startFrame, horizon, mixer, sources);
     plan = { notes: [...notes], mixer, startFrame, endFrame: horizon, voices };
     return voices;
   };

@@ -1,5 +1,5 @@
 import { SOUNDS } from '../band/sounds.js';
-import { gainOf, volumeOf } from './balance.js';
+import { getRoleGain, getVoiceGain } from './balance.js';
 import { DRUMS_BY_KEY } from './drumKit.js';
 import { getMaxDrumSeconds, playDrum } from './drumVoices.js';
 import { BLOCK_FRAMES, SAMPLE_RATE, roundUpFrames, toFrames } from './frames.js';
@@ -9,7 +9,7 @@ import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
  * @typedef {object} Playing How a note is played, with its times in seconds from its start.
  * @property {import('./wave.js').Wave} wave
  * @property {number} decibels
- * @property {number} seat
+ * @property {import('./balance.js').BusName} busName
  * @property {number} rise How long it takes to swell to its full level.
  * @property {number} hold When it begins to fade.
  * @property {number} release How long it then fades.
@@ -19,7 +19,7 @@ import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
  * @typedef {object} Voice A note as the mixer sees it, in frames of the performance.
  * @property {import('./wave.js').Wave} wave
  * @property {number} gain
- * @property {number} seat
+ * @property {import('./balance.js').BusName} busName
  * @property {number} start Always even, so that its frame pairs align with those of a bus.
  * @property {number} crest Where it reaches its full level.
  * @property {number} stop Where it begins to fade.
@@ -31,18 +31,23 @@ import { LONGEST_RELEASE, playPitched } from './pitchedVoices.js';
 /** Drums are noise-like, so a fade at least this long can change gain once per block inaudibly. */
 const MIN_STEPPED_FADE_SECONDS = 0.3;
 
-const isStroke = (note) => SOUNDS[note.sound].family === 'kit';
+const isDrumNote = (note) => SOUNDS[note.sound].family === 'kit';
 
-function createVoice(note, { wave, decibels, seat, rise, hold, release }, volume) {
-  const isDrum = isStroke(note);
+function createVoice(note, { wave, decibels, busName, rise, hold, release }, roleGain) {
+  const isDrum = isDrumNote(note);
   const start = roundUpFrames(toFrames(note.time), 2);
   // A later note sets a drum's `hold`. Rounding it up keeps that note from affecting earlier frames.
   const stop = roundUpFrames(toFrames(note.time + hold), isDrum ? BLOCK_FRAMES : 2);
   const fade = toFrames(release);
   return {
     wave,
-    gain: gainOf(note.velocity, decibels + (note.gainDb ?? 0), volume * wave.clip.gain),
-    seat,
+    gain: getVoiceGain(
+      note.velocity,
+      decibels + (note.gainDb ?? 0),
+      roleGain * wave.clip.gain,
+      busName
+    ),
+    busName,
     start,
     crest: roundUpFrames(toFrames(note.time + rise), 2),
     stop,
@@ -53,20 +58,20 @@ function createVoice(note, { wave, decibels, seat, rise, hold, release }, volume
 }
 
 /** @returns {Voice[]} Those that sound between two frames, in the order in which they start. */
-export function voicesBetween(notes, from, to, mixer, sources) {
+export function listVoices(notes, from, to, mixer, sources) {
   // The margin of one block covers rounding to frames.
   const earliestEnd = (from - BLOCK_FRAMES) / SAMPLE_RATE;
   const voices = [];
   const drumNotes = [];
 
   function addVoice(note, playing) {
-    const volume = volumeOf(mixer, note.role);
-    if (volume > 0) voices.push(createVoice(note, playing, volume));
+    const roleGain = getRoleGain(mixer, note.role);
+    if (roleGain > 0) voices.push(createVoice(note, playing, roleGain));
   }
 
   for (const note of notes) {
     if (toFrames(note.time) >= to) continue;
-    if (isStroke(note)) {
+    if (isDrumNote(note)) {
       if (DRUMS_BY_KEY.has(note.pitch)) drumNotes.push(note);
     } else if (note.time + note.duration + LONGEST_RELEASE > earliestEnd) {
       addVoice(note, playPitched(note, sources));
@@ -82,17 +87,20 @@ export function voicesBetween(notes, from, to, mixer, sources) {
   return voices.filter(({ end }) => end > from).sort((a, b) => a.start - b.start);
 }
 
-/** Whether two lists of voices sound the same between two frames. */
-export function soundAlike(these, those, from, to) {
-  const [ours, theirs] = [these, those].map((voices) =>
-    voices.filter(({ start, end }) => start < to && end > from)
-  );
-  const matches = (a, b) =>
+/** Whether two lists of voices give the same audio from `startFrame` to `endFrame`. */
+export function areVoicesEqual(voicesA, voicesB, startFrame, endFrame) {
+  const isInSpan = ({ start, end }) => start < endFrame && end > startFrame;
+  const spanVoicesA = voicesA.filter(isInSpan);
+  const spanVoicesB = voicesB.filter(isInSpan);
+  const isEqual = (a, b) =>
     a.wave === b.wave &&
     a.gain === b.gain &&
-    a.seat === b.seat &&
+    a.busName === b.busName &&
     a.start === b.start &&
     a.crest === b.crest &&
-    ((a.stop >= to && b.stop >= to) || (a.stop === b.stop && a.fade === b.fade));
-  return ours.length === theirs.length && ours.every((voice, i) => matches(voice, theirs[i]));
+    ((a.stop >= endFrame && b.stop >= endFrame) || (a.stop === b.stop && a.fade === b.fade));
+  return (
+    spanVoicesA.length === spanVoicesB.length &&
+    spanVoicesA.every((voice, index) => isEqual(voice, spanVoicesB[index]))
+  );
 }

@@ -1,25 +1,36 @@
-import { PAIR_SCALE, SAMPLE_RATE, roundUpFrames } from './frames.js';
+import { PAIR_SCALE, SAMPLE_RATE } from './frames.js';
 
 /**
  * @typedef {object} Shading How a clip is played.
  * @property {import('../formats/bankFile.js').Clip} clip
  * @property {number} semitones
- * @property {number} [cutoff] The frequency above which it is dulled, by 6 dB an octave.
- * @property {number} [decay] The seconds in which a further damping takes it down by 1/e.
+ * @property {number} [cutoff] The corner of a one-pole low-pass filter, in hertz.
+ * @property {number} [decay] The time constant of an additional exponential decay, in seconds.
  */
 
 /**
- * @typedef {object} Wave A shaded clip at the output rate, worked out only as far as it was played.
+ * @typedef {object} Wave A clip resampled to the output rate, lazily.
  * @property {Float64Array} pairs Packed frame pairs: see PAIR_SCALE.
- * @property {number} filled
- * @property {number} length MAX_FRAMES for a sound that sustains.
+ * @property {number} filled The number of frames resampled so far.
+ * @property {number} length In frames. MAX_FRAMES for a sound that sustains.
  */
 
-const STRETCH_FRAMES = 256;
+const MAX_CHUNK_SAMPLES = 512;
+
+/** `decay` changes the gain once a chunk. Chunks are shortened to keep that step below 1%. */
+const MIN_CHUNKS_PER_DECAY = 100;
+
+/** The fractional bits of the filter's coefficients. */
+const FILTER_BITS = 14;
+
+/** The number of time constants after which an exponential decay has fallen by 60 dB. */
 const QUIET_DECAYS = 7;
 
-/** Interpolation can overshoot, so a wave is stored this much below its clip. */
-export const WAVE_HEADROOM = 0.75;
+/**
+ * A quadratic B-spline attenuates treble like a smoothing kernel of this variance, in samples
+ * squared. The value is fitted to keep the response within 1 dB up to 0.3 of the clip's sample rate.
+ */
+const SPLINE_VARIANCE = 0.2;
 
 /**
  * Stands in for Infinity. A field that changes from integer to float deprecates the object's hidden
@@ -29,90 +40,104 @@ const MAX_FRAMES = 2 ** 30 - 1;
 
 const toFrameCount = (frames) => Math.min(frames, MAX_FRAMES) | 0;
 
+/**
+ * The coefficient of the one-pole filter `y += coefficient * (x - y)` that runs at the clip's rate.
+ * Together with the spline it gives `cutoff`. Above 1, it boosts the treble that the spline loses.
+ */
+function getFilterCoefficient(cutoff, speed) {
+  const timeConstantSamples = speed / (2 * Math.sinh((Math.PI * cutoff) / SAMPLE_RATE));
+  const variance = timeConstantSamples ** 2 - SPLINE_VARIANCE;
+  return 2 / (1 + Math.sqrt(1 + 4 * variance));
+}
+
 /** @returns {Wave} */
 export function createWave({ clip, semitones, cutoff = Infinity, decay = Infinity }) {
   const speed = (2 ** (semitones / 12) * clip.sampleRate) / SAMPLE_RATE;
   const repeats = clip.loopFrames ? QUIET_DECAYS / Math.log(1 / clip.loopGain) : 0;
-  const clipFrames = clip.samples.length + repeats * clip.loopFrames;
+  const decaySamples = decay * SAMPLE_RATE * speed;
+  const sampleCount = Math.min(
+    clip.samples.length + repeats * clip.loopFrames,
+    QUIET_DECAYS * decaySamples
+  );
   return {
     pairs: new Float64Array(0),
     filled: 0,
-    length: toFrameCount(Math.min(clipFrames / speed, QUIET_DECAYS * decay * SAMPLE_RATE)),
+    length: toFrameCount(sampleCount / speed),
     clip,
     speed,
-    filterPole: Math.exp((-2 * Math.PI * cutoff) / SAMPLE_RATE),
-    decayPerSample: Math.exp(-1 / (decay * SAMPLE_RATE * speed)),
-    lastOutput: 0,
+    decaySamples,
+    filterCoefficient: Math.round(getFilterCoefficient(cutoff, speed) * 2 ** FILTER_BITS),
+    chunkSamples: Math.min(MAX_CHUNK_SAMPLES, Math.ceil(decaySamples / MIN_CHUNKS_PER_DECAY)) | 0,
+
+    // The resampler's state.
+    sampleIndex: 0,
+    sample: 0,
+    delta: 0,
+    phase: 0,
+    evenFrame: 0,
   };
 }
 
-/** Part of a clip as it goes on in time: silence before it, and its loop or silence after. */
-function excerpt({ samples, loopFrames, loopGain }, from, count) {
-  if (from >= 0 && from + count <= samples.length) return samples.subarray(from, from + count);
-  const part = new Int16Array(count);
-  for (let i = Math.max(0, -from); i < count;) {
-    const beyond = from + i - samples.length;
-    if (beyond >= 0 && !loopFrames) break;
-    const repeats = beyond < 0 ? 0 : Math.floor(beyond / loopFrames) + 1;
-    const gain = repeats ? loopGain ** repeats : 1;
-    let at = from + i - (repeats && repeats * loopFrames);
-    while (i < count && at < samples.length) part[i++] = samples[at++] * gain;
+/** Past its end, a clip continues with its loop, or with silence if it has none. */
+function readSamples({ samples, loopFrames, loopGain }, startIndex, count) {
+  const recorded = samples.subarray(startIndex, startIndex + count);
+  if (recorded.length === count) return recorded;
+
+  const output = new Int16Array(count);
+  output.set(recorded);
+  for (let i = recorded.length; loopFrames > 0 && i < count;) {
+    const loopCount = Math.floor((startIndex + i - samples.length) / loopFrames) + 1;
+    const gain = loopGain ** loopCount;
+    const offset = startIndex - loopCount * loopFrames;
+    const end = Math.min(count, samples.length - offset);
+    for (; i < end; i++) output[i] = gain * samples[offset + i];
   }
-  return part;
+  return output;
 }
 
-/** Appends STRETCH_FRAMES frames to `wave`: decayed, resampled, then low-pass filtered. */
-function fillStretch(wave) {
-  const { pairs, filled, speed, filterPole, decayPerSample } = wave;
-  const position = filled * speed;
-  const firstIndex = Math.floor(position) - 1;
-  const source = excerpt(wave.clip, firstIndex, Math.ceil(STRETCH_FRAMES * speed) + 4);
-  const end = filled + STRETCH_FRAMES;
+/** Appends one chunk of its clip to `wave`: decayed, filtered, then interpolated. */
+function resampleChunk(wave) {
+  const { clip, pairs, speed, filterCoefficient, decaySamples, chunkSamples, sampleIndex } = wave;
+  const input = readSamples(clip, sampleIndex, chunkSamples);
+  // Halved, because the spline below has a gain of 2.
+  const inputGain = (filterCoefficient * Math.exp(-sampleIndex / decaySamples)) >> 1;
   // An interpreter reads locals faster than module bindings.
+  const filterBits = FILTER_BITS;
   const pairScale = PAIR_SCALE;
 
-  // `level` includes the filter's input gain.
-  let level = WAVE_HEADROOM * (1 - filterPole) * decayPerSample ** (firstIndex + 2);
-  let output = wave.lastOutput;
+  let { filled, sample, delta, phase, evenFrame } = wave;
+  for (let i = 0; i < chunkSamples; i++) {
+    // The coefficients of a quadratic B-spline over the last two filtered samples and the next.
+    const constant = sample + (sample - delta);
+    const linear = delta + delta;
+    const nextDelta = (inputGain * input[i] - filterCoefficient * sample) >> filterBits;
+    const quadratic = nextDelta - delta;
+    delta = nextDelta;
+    sample += delta;
 
-  // A Catmull-Rom spline from `current` to `next`.
-  let current = source[0] * level;
-  let next = source[1] * level;
-  let afterNext = source[2] * level;
-  let sourceIndex = 3;
-  let linear = 0;
-  let quadratic = 0;
-  let cubic = 0;
-  // The phase starts at 1 or more, which makes the first frame load the coefficients.
-  let phase = position - firstIndex;
-  for (let i = filled; i < end; i++) {
-    while (phase >= 1) {
-      phase -= 1;
-      level *= decayPerSample;
-      linear = (afterNext - current) * 0.5;
-      current = next;
-      next = afterNext;
-      afterNext = source[sourceIndex++] * level;
-      const deviation = next - current - linear;
-      cubic = (afterNext - current) * 0.5 - linear - 2 * deviation;
-      quadratic = deviation - cubic;
+    for (; phase < 1; phase += speed, filled++) {
+      const frame = constant + phase * (linear + phase * quadratic);
+      if (filled & 1) pairs[filled >> 1] = evenFrame + pairScale * (frame | 0);
+      else evenFrame = frame;
     }
-    const previousOutput = output;
-    output = ((cubic * phase + quadratic) * phase + linear) * phase + current + output * filterPole;
-    if (i & 1) pairs[i >> 1] = previousOutput + (output | 0) * pairScale;
-    phase += speed;
+    phase -= 1;
   }
-  // Rounding to single precision flushes a decayed value to zero before it becomes denormal.
-  wave.lastOutput = Math.fround(output);
-  wave.filled = end;
+
+  wave.filled = filled;
+  wave.sampleIndex += chunkSamples;
+  wave.sample = sample;
+  wave.delta = delta;
+  wave.phase = phase;
+  wave.evenFrame = evenFrame;
 }
 
-/** Works a wave out to `frames`, leaving room for the `expected` frames that may follow. */
-export function fillWave(wave, frames, expected) {
-  if (frames > 2 * wave.pairs.length) {
-    const longer = new Float64Array(roundUpFrames(expected, STRETCH_FRAMES) / 2);
-    longer.set(wave.pairs);
-    wave.pairs = longer;
+/** Resamples more than `frameCount` frames, and allocates for `expectedFrameCount` in all. */
+export function fillWave(wave, frameCount, expectedFrameCount) {
+  const maxChunkFrames = wave.chunkSamples / wave.speed + 2;
+  if (frameCount + maxChunkFrames > 2 * wave.pairs.length) {
+    const pairs = new Float64Array(Math.ceil((expectedFrameCount + maxChunkFrames) / 2));
+    pairs.set(wave.pairs);
+    wave.pairs = pairs;
   }
-  while (wave.filled < frames) fillStretch(wave);
+  while (wave.filled <= frameCount) resampleChunk(wave);
 }
