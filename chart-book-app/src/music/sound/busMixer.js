@@ -83,6 +83,19 @@ function hasConstantGain({ crest, stop, end, hasSteppedFade }, block) {
   return crest <= block && end >= blockEnd && (stop >= blockEnd || hasSteppedFade);
 }
 
+/** Overwrites `bus` with the sum of those `voices` that are assigned to `busName`. */
+function fillBus(bus, busName, voices, block) {
+  const constantVoices = [];
+  const envelopedVoices = [];
+  for (const voice of voices) {
+    if (voice.busName !== busName) continue;
+    if (hasConstantGain(voice, block)) constantVoices.push(voice);
+    else envelopedVoices.push(voice);
+  }
+  sumConstantVoices(bus, block, constantVoices);
+  for (const voice of envelopedVoices) addEnvelopedVoice(bus, block, voice);
+}
+
 /** `buses` holds one block of mono frame pairs for each BusName. */
 export function createBusMixer() {
   const buses = {
@@ -97,14 +110,10 @@ export function createBusMixer() {
    * order affects floating-point rounding, so it must not depend on the span being rendered.
    */
   function sumVoices(voices, block) {
-    const constantVoices = { dry: [], center: [], left: [], right: [] };
-    const envelopedVoices = [];
-    for (const voice of voices) {
-      if (hasConstantGain(voice, block)) constantVoices[voice.busName].push(voice);
-      else envelopedVoices.push(voice);
-    }
-    for (const name in buses) sumConstantVoices(buses[name], block, constantVoices[name]);
-    for (const voice of envelopedVoices) addEnvelopedVoice(buses[voice.busName], block, voice);
+    fillBus(buses.dry, 'dry', voices, block);
+    fillBus(buses.center, 'center', voices, block);
+    fillBus(buses.left, 'left', voices, block);
+    fillBus(buses.right, 'right', voices, block);
   }
 
   return { buses, sumVoices };

@@ -4,10 +4,13 @@ import { BLOCK_FRAMES, GAIN_BITS, PAIR_SCALE } from './frames.js';
 const CLIP_KNEE = 20600;
 const CLIP_RANGE = 27500 - CLIP_KNEE;
 
+// V8 folds a module's own constants into the loop, but not imported ones.
+const BUS_FRACTION_BITS = GAIN_BITS;
+const INVERSE_PAIR_SCALE = 1 / PAIR_SCALE;
+
 function applySoftClip(sample) {
-  const excess = Math.abs(sample) - CLIP_KNEE;
-  if (excess <= 0) return sample;
-  return Math.sign(sample) * (CLIP_KNEE + (((excess * CLIP_RANGE) / (excess + CLIP_RANGE)) | 0));
+  const excess = Math.max(0, Math.abs(sample) - CLIP_KNEE);
+  return (sample - (Math.sign(sample) * excess * excess) / (excess + CLIP_RANGE)) | 0;
 }
 
 /** `buses` and `reverb` keep their arrays for life, which lets a JIT treat them as constants. */
@@ -23,8 +26,8 @@ export function createStereoMixer(buses, reverb) {
     const { dry, center, left, right } = buses;
     const { send, wetLeft, wetRight } = reverb;
     const output = packedFrames;
-    const gainBits = GAIN_BITS;
-    const inversePairScale = 1 / PAIR_SCALE;
+    const gainBits = BUS_FRACTION_BITS;
+    const inversePairScale = INVERSE_PAIR_SCALE;
 
     for (let i = 0, frame = 0, end = send.length; i < end; i++, frame += 2) {
       // A side bus is added to both channels, and once more to its own: see SIDE_BUS_GAIN.
