@@ -15,6 +15,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
   resolver: 'react-native-worklets/jest/resolver',
   // Global lookups are slow in Jest's sandbox, and the renderer calls Math for every sample.
   sandboxInjectedGlobals: ['Math'],

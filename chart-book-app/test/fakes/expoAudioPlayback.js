@@ -29,6 +29,7 @@ const createInitialState = () => ({
   /** Playlists before `release`. */
   allocatedPlaylists: new Set(),
   isInCall: false,
+  hasHeadphones: false,
   /** Events are delayed until this `Date.now()`, as when the JavaScript thread is blocked. */
   eventsBlockedUntil: 0,
 });
@@ -58,8 +59,13 @@ export const audioDevice = {
     }
   },
 
+  plugInHeadphones() {
+    audioDevice.hasHeadphones = true;
+  },
+
   /** The module observes route changes only on iOS. */
   unplugHeadphones() {
+    audioDevice.hasHeadphones = false;
     if (isIos) pauseAllPlaylists();
   },
 

@@ -5,10 +5,6 @@ import { resetDisk } from '../fakes/expoFileSystem.js';
 import { SCREEN_PATHS } from '../fakes/screenPaths.js';
 import { advanceTime, pressControls, renderApp } from './support/renderApp.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 let consoleSpies;
 
 beforeEach(async () => {

@@ -6,9 +6,6 @@ import { createPlainLink } from '../fakes/forumLinks.js';
 import { installLinkingFake } from '../fakes/linking.js';
 import { pressControls, renderApp } from './support/renderApp.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
 // As in the native modules, a write resolves to true, and an empty or denied read to ''.
 jest.mock('expo-clipboard', () => {
   let clipboardText = '';

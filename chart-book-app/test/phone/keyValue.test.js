@@ -3,10 +3,6 @@ import { createKeyValueService } from '../../src/services/phone/KeyValueService.
 import { openTestBook } from '../fakes/book.js';
 import { plainSong } from '../fakes/songs.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 const open = () => openTestBook({ keyValue: createKeyValueService() });
 
 beforeEach(() => AsyncStorage.clear());

@@ -3,10 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { resetDisk } from '../fakes/expoFileSystem.js';
 import { advanceTime, pressControls, renderApp } from './support/renderApp.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 test('the Library offers the automatic copy after the database is erased', async () => {
   jest.useFakeTimers();
   resetDisk();

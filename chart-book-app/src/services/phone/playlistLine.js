@@ -1,6 +1,7 @@
 import { createAudioPlaylist } from 'expo-audio';
 import { SAMPLE_RATE } from '../../music/sound/renderer.js';
 import { framesIn } from '../playback/chunkQueue.js';
+import { createHeadphoneMonitor } from './headphoneMonitor.js';
 
 const STATUS_MS = 100;
 // Android has read up to 750 ms ahead, and removing what it has read forces a seek.
@@ -15,6 +16,7 @@ function discard(chunks) {
  * leave the sound unbroken, so a played item keeps its entry and loses only its file.
  */
 export function openPlaylistLine(saveChunk, fromFrame, listeners) {
+  const pollHeadphones = createHeadphoneMonitor(listeners.onInterrupted);
   let playlist = null;
   let subscription = null;
   /** The chunks not yet played, each `{file, index, start, end}`, with its index in the playlist. */
@@ -83,6 +85,7 @@ export function openPlaylistLine(saveChunk, fromFrame, listeners) {
     if (chunks[0]?.index !== currentIndex) return;
     hasPlayed = true;
     report = { frame: chunks[0].start + currentTime * SAMPLE_RATE, at: performance.now() };
+    pollHeadphones();
     listeners.onProgress();
   }
 
