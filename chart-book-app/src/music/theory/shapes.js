@@ -5,7 +5,7 @@ import { keyboardShapes } from './shapes/keyboard.js';
 import { TUNINGS, frettedPitches } from './shapes/neck.js';
 
 /**
- * @typedef {object} FrettedShape Strings run EADGBE on the guitar and GCEA on the ukulele.
+ * @typedef {object} FrettedShape Strings are in the order of TUNINGS.
  * @property {number[]} frets From the nut: 0 is open and -1 is not played.
  * @property {number[]} fingers 1 is the index finger, and 0 is none.
  * @property {{fret: number, from: number, to: number}[]} [barres] By string index, both included.

@@ -4,7 +4,7 @@ import { shapePitches, shapesFor } from '../../theory/shapes.js';
 import { transposeAbove } from '../harmony.js';
 import { GUITAR_MIN_PITCH, getMinPitch } from './ranges.js';
 
-/** These sounds play ukulele shapes, which lie in their range. */
+/** These sounds have their own tuning. The others play guitar shapes. */
 const FOUR_STRING_SOUNDS = ['ukulele', 'mandolin'];
 
 const NINTH_QUALITIES = { 7: '9', '-7': '-9', '^7': '^9', '^': '^9', 6: '69', '7sus': '9sus' };
@@ -68,7 +68,7 @@ export function listFrettedVoicings(harmony, voicingType, sound) {
     return [{ pitches: [rootPitch, rootPitch + 7, rootPitch + 12], cost: 0 }];
   }
 
-  const instrument = FOUR_STRING_SOUNDS.includes(sound) ? 'ukulele' : 'guitar';
+  const instrument = FOUR_STRING_SOUNDS.includes(sound) ? sound : 'guitar';
   const listForQuality = (quality, extraCost) =>
     shapesFor({ ...chord, quality }, instrument).map((shape, rank) => ({
       pitches: [

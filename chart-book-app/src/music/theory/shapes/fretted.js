@@ -13,6 +13,7 @@ const BODY_FRET = 12;
 const FAMILIARITY_BONUSES = {
   guitar: { openGrip: 6, listedFirst: 1.75, listed: 1.5, searched: 0 },
   ukulele: { listedFirst: 3.5, listed: 1.5, searched: 0 },
+  mandolin: { searched: 0 },
 };
 const GRIP_EFFORT_PER_FRET = 0.25;
 const LEFT_OUT_TONE_EFFORT = 0.5;
@@ -21,7 +22,7 @@ const ROOTLESS_EFFORT = 2;
 function targetOf(chord, instrument, tones, neededCount) {
   const [allowed, needed] = [tones, tones.slice(0, neededCount)].map((some) => toneSet(some));
   const bass = toneSet([pitchClass(chord.bass ?? chord.root)]);
-  // A ukulele has no low string, so any of its notes may come first.
+  // Only the guitar has bass strings. On the others, any note may come first.
   return { allowed, needed, first: instrument === 'guitar' && needed & bass ? bass : allowed };
 }
 
@@ -81,7 +82,7 @@ export function frettedShapes(chord, instrument) {
     }
     add(knownCandidates(chord, instrument, target));
     // Four strings are searched in no time.
-    if (instrument === 'ukulele' || variationsAmong(rated).length < ENOUGH_KNOWN) {
+    if (instrument !== 'guitar' || variationsAmong(rated).length < ENOUGH_KNOWN) {
       add(searchedCandidates(instrument, target));
     }
   }

@@ -10,6 +10,7 @@ const BOOKS = { guitar: guitarBook, ukulele: ukuleleBook };
  * Its chord names are ignored, because some are wrong.
  */
 export function findListedShapes(root, instrument, target) {
+  if (!(instrument in BOOKS)) return [];
   const [, chords] = Object.entries(BOOKS[instrument].chords).find(
     ([name]) => pitchClass(name.replace('sharp', '#')) === pitchClass(root)
   );

@@ -1,7 +1,11 @@
 import { holdsAll } from '../chordTones.js';
 
 /** The open strings as MIDI pitches. The ukulele's G is the high one. */
-export const TUNINGS = { guitar: [40, 45, 50, 55, 59, 64], ukulele: [67, 60, 64, 69] };
+export const TUNINGS = {
+  guitar: [40, 45, 50, 55, 59, 64],
+  ukulele: [67, 60, 64, 69],
+  mandolin: [55, 62, 69, 76],
+};
 
 export const MUTED = -1;
 
