@@ -25,6 +25,7 @@ import { createProgression } from './progression.js';
  * @property {Span[]} spans
  * @property {number} holdBeat The start of the first held span, or `beatCount` if there is none.
  * @property {boolean} isPhraseStart
+ * @property {boolean} isPassEnd Whether the next bar starts another pass or the ending.
  * @property {boolean} hasLeadIn Whether to play a run into the chord of the next bar.
  * @property {boolean} allowsTie Whether a note may be tied into the next bar.
  * @property {import('./styles/endings.js').Figure} [figure] Replaces the patterns in the ending.
@@ -110,6 +111,7 @@ export function* generateBarContexts(timeline, startIndex, seed) {
       holdBeat: spans.find(({ isHeld }) => isHeld)?.start ?? beatCount,
       isPhraseStart: arranged.barInPhrase === 0 && barIndex > 0,
       isPhraseEnd: arranged.isPhraseEnd || isBeforeEnding,
+      isPassEnd: next?.bar.pass !== bar.pass || isBeforeEnding,
       fillSize: isBeforeEnding ? 'long' : arranged.fillSize,
       hasLeadIn: isEvenBar && canLeadIn(spans) && random() < LEAD_IN_PROBABILITY,
       allowsTie: !isBeforeEnding,

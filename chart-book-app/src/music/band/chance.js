@@ -12,6 +12,23 @@ export function chanceFrom(...seeds) {
   return () => scramble((state = (state + GOLDEN_STEP) | 0)) / 2 ** 32;
 }
 
+/**
+ * Random yes-or-no decisions whose count stays within about one of its expected value, so that a
+ * short performance has the same proportions as a long one, and no long streaks.
+ */
+export function createBalancedChoice() {
+  let deficit = 0;
+  return {
+    /** Whether to choose "yes" now, for it to occur at `rate`. */
+    propose: (rate, random) => random() < rate + deficit,
+
+    /** Records the outcome, which may differ from the proposal. */
+    record(rate, isYes) {
+      deficit = Math.max(-1, Math.min(1, deficit + rate - Number(isYes)));
+    },
+  };
+}
+
 export const pick = (chance, choices) => choices[Math.floor(chance() * choices.length)];
 
 export const shuffled = (chance, items) =>

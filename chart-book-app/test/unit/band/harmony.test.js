@@ -51,6 +51,29 @@ test('a walking bass reaches about half of the chords by half step', () => {
   assert.ok(share > 0.35 && share < 0.6, `half-step share ${share}`);
 });
 
+const MODAL_FORM = ['D-7', 'D-7', 'Eb-7', 'D-7']
+  .flatMap((symbol) => Array(8).fill(symbol))
+  .join('|');
+
+/** The first bass note of each bar with index `measure`, in seven passes of MODAL_FORM. */
+const listModalDownbeats = (measure) =>
+  performInStyle('medium-swing', MODAL_FORM, { key: 'D-', repeats: 7 })
+    .filter((bar) => bar.measure === measure)
+    .map((bar) => getNoteName(selectNotes(bar, 'bass')[0]));
+
+test('a walking bass starts every pass on the root', () => {
+  assert.deepEqual(listModalDownbeats(0), Array(7).fill('D'));
+});
+
+test('a walking bass varies its first note where chords change only between phrases', () => {
+  const isRoot = [
+    ...listModalDownbeats(16).map((noteName) => noteName === 'Eb'),
+    ...listModalDownbeats(24).map((noteName) => noteName === 'D'),
+  ];
+  const share = getShare(isRoot, Boolean);
+  assert.ok(share > 0.65 && share < 0.9, `root share ${share}`);
+});
+
 test('a walking bass leads across the seam of a loop by step or fifth', () => {
   const intervals = listBarLineIntervals(
     performCycle({ loop: { startMeasure: 2, endMeasure: 4 } })
@@ -98,6 +121,15 @@ test('a folk guitar strums the first shape of the chord diagram, from the low st
   assert.deepEqual(
     strum.map(({ pitch }) => pitch),
     shapePitches(shape, 'guitar')
+  );
+});
+
+test('a mandolin strums G on its own open shape', () => {
+  const sounds = { 'folk-strum': { comp: 'mandolin' } };
+  const [strum] = listChords(performInStyle('folk-strum', 'G|G', { key: 'G' }, { sounds })[0]);
+  assert.deepEqual(
+    strum.map(({ pitch }) => pitch),
+    [55, 62, 71, 79]
   );
 });
 

@@ -1,3 +1,4 @@
+import { createBalancedChoice } from '../chance.js';
 import { isChordTone, transposeAbove } from '../harmony.js';
 import { BASS_MAX_PITCH, BASS_MIN_PITCH } from './ranges.js';
 import { searchWalkingLine } from './walkSearch.js';
@@ -15,8 +16,8 @@ import { searchWalkingLine } from './walkSearch.js';
  */
 const DEFAULT_SETTINGS = {
   noteLength: 1,
-  halfStepRate: 0.46,
-  inversionRate: 0.27,
+  halfStepRate: 0.48,
+  inversionRate: 0.32,
   stepCost: 0,
   skipRate: 0,
   dropRate: 0,
@@ -63,28 +64,43 @@ function listTargets({ root, bass, third = 7, fifth }, isInversion, centerPitch)
   }));
 }
 
-/** A phrase, a slash chord, a held chord and a one-note chord all start on the bass note. */
-function canInvert(targetSpan, isPhraseStart, { inversionRate, noteLength }) {
+const startsPhrase = (span, context) => context.isPhraseEnd && span.start === context.beatCount;
+
+/**
+ * The bass note starts each pass, each phrase of the first pass, a slash chord, a held chord and a
+ * one-note chord.
+ */
+function canInvert(targetSpan, context, { inversionRate, noteLength }) {
   const { harmony, isHeld, start, end } = targetSpan;
-  if (inversionRate === 0 || isPhraseStart || isHeld || harmony.chord.bass) return false;
+  if (inversionRate === 0 || isHeld || harmony.chord.bass) return false;
+  if (startsPhrase(targetSpan, context) && (context.isPassEnd || context.bar.pass === 0)) {
+    return false;
+  }
   return end - start >= 2 * noteLength;
 }
 
+/** Neither two new chords in a row nor two segments of one chord start away from the bass note. */
+function chooseInversion(isNewChord, { inversionRate }, { state, random }) {
+  if (!isNewChord) return !state.isLastSegmentInverted && random() < SAME_CHORD_INVERSION_RATE;
+  if (state.isLastChangeInverted) return false;
+  const isInversion = state.inversions.propose(inversionRate, random);
+  state.inversions.record(inversionRate, isInversion);
+  return isInversion;
+}
+
 /** Returns the pitches of one segment of `span`, and stores the note after it in `state`. */
-function planSegment(span, noteCount, isSpanEnd, settings, { context, state, random }) {
+function planSegment(span, noteCount, isSpanEnd, settings, player) {
+  const { context, state, random } = player;
+  const { halfStepRate } = settings;
   const targetSpan = isSpanEnd && span.next?.harmony ? span.next : span;
   const isNewChord = targetSpan !== span && targetSpan.isChange;
-  const isPhraseStart = context.isPhraseEnd && targetSpan.start === context.beatCount;
-  const inversionRate = isNewChord ? settings.inversionRate : SAME_CHORD_INVERSION_RATE;
-  // Neither two new chords in a row nor two segments of one chord start away from the bass note.
-  const followsInversion = isNewChord ? state.isLastChangeInverted : state.isLastSegmentInverted;
   const isInversion =
-    !followsInversion && canInvert(targetSpan, isPhraseStart, settings) && random() < inversionRate;
+    canInvert(targetSpan, context, settings) && chooseInversion(isNewChord, settings, player);
   state.isLastSegmentInverted = isInversion;
   if (isNewChord) state.isLastChangeInverted = isInversion;
 
   const contour = Math.sin((2 * Math.PI * context.barIndex) / CONTOUR_PERIOD_BARS);
-  const centerPitch = isPhraseStart
+  const centerPitch = startsPhrase(targetSpan, context)
     ? PHRASE_START_PITCH
     : CENTER_PITCH + contour * settings.contourSemitones + context.energy * 2;
   const segment = {
@@ -93,11 +109,15 @@ function planSegment(span, noteCount, isSpanEnd, settings, { context, state, ran
     firstPitch: state.targetPitch ?? transposeAbove(CENTER_PITCH - 6, span.harmony.bass),
     previousPitch: state.previousPitch,
     targets: listTargets(targetSpan.harmony, isInversion, centerPitch),
-    prefersHalfStep: random() < (isNewChord ? settings.halfStepRate : settings.halfStepRate / 2),
+    prefersHalfStep: isNewChord
+      ? state.halfSteps.propose(halfStepRate, random)
+      : random() < halfStepRate / 2,
     stepCost: settings.stepCost,
   };
   const pitches = searchWalkingLine(segment, random);
   const targetPitch = pitches.pop();
+  if (isNewChord)
+    state.halfSteps.record(halfStepRate, Math.abs(targetPitch - pitches.at(-1)) === 1);
   state.previousPitch = pitches.at(-1);
   state.rootPitch = targetPitch;
   state.targetPitch = isSpanEnd && !span.next?.harmony ? undefined : targetPitch;
@@ -146,6 +166,8 @@ function addOrnament(event, nextPitch, harmony, settings, { context, random }) {
 export function playWalk(walkSettings, player) {
   const { part, context, state } = player;
   const settings = { ...DEFAULT_SETTINGS, ...walkSettings };
+  state.inversions ??= createBalancedChoice();
+  state.halfSteps ??= createBalancedChoice();
   const events = [];
   for (const span of context.spans.filter(({ harmony }) => harmony)) {
     const maxLength = span.isHeld ? Infinity : (part.maxLength ?? Infinity);
