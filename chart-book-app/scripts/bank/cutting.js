@@ -6,6 +6,7 @@ import {
   LATEST_ONSET_SECONDS,
   RATE,
   damp,
+  emphasizeAttack,
   fadeIn,
   framesIn,
   halveRate,
@@ -41,7 +42,10 @@ function cutNote(synth, recipe, key) {
   const recorded = trimOnset(recordNote(synth, synthNote, recipe.seconds), recipe);
   const driven = recipe.drive ? saturate(recorded, recipe.drive) : recorded;
   const filtered = equalise(driven, [RUMBLE, ...recipe.filters]);
-  const sound = compressDecay(filtered, recipe.compressionRatio);
+  const compressed = compressDecay(filtered, recipe.compressionRatio);
+  const sound = recipe.attackEmphasis
+    ? emphasizeAttack(compressed, recipe.attackEmphasis)
+    : compressed;
   const pitch = measurePitch(sound, key);
   return { pitch, ...toClip(sound, attackLevel(sound, NOTE_ATTACK_SECONDS), recipe) };
 }

@@ -15,6 +15,7 @@ import { dampedStrings } from './strokeRecipes.js';
  * @property {number} [transpose] Semitones added to the key that is sent to the synthesiser.
  * @property {number} [drive] The input gain of the saturator.
  * @property {number} compressionRatio Above 1, it slows the decay.
+ * @property {{gain: number, decay: number}} [attackEmphasis] See `emphasizeAttack`.
  * @property {number[][]} filters
  * @property {{dead: import('./strokeRecipes.js').Stroke}} [strokes]
  */
@@ -84,6 +85,8 @@ export const PITCHED_RECIPES = {
     ...HELD,
     transpose: 12,
     drive: 1.6,
+    // An organist taps a pedal at the start of each left-hand bass note.
+    attackEmphasis: { gain: 2, decay: 0.045 },
     filters: [bell(600, 4), lowPass(1500)],
   }),
 };

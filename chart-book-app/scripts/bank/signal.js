@@ -45,6 +45,10 @@ export function damp(samples, { hold = 0, decay = Infinity }) {
   return samples;
 }
 
+/** Adds `gain` times the sound at its onset, falling by 1/e every `decay` seconds. */
+export const emphasizeAttack = (samples, { gain, decay }) =>
+  samples.map((sample, i) => sample * (1 + gain * Math.exp(-i / RATE / decay)));
+
 /** A valve's uneven curve. Its overtones let a phone's speaker suggest a bass it cannot play. */
 export function saturate(samples, drive) {
   const scale = drive / peakOf(samples);

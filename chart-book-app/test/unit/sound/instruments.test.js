@@ -65,6 +65,10 @@ test('organs, accordion and strings sustain for two bars at 40 BPM', () => {
   }
 });
 
+test('the organ bass has a percussive attack', () => {
+  assertAbove(measureDecayDb(createNote('organ-bass', 38), 0.25), 3);
+});
+
 test('a piano chord is still audible at the end of a bar at 40 BPM', () => {
   const chord = [48, 55, 64, 69].map((pitch) => createNote('grand-piano', pitch, { duration: 6 }));
   const samples = renderLeft(chord, 6);
