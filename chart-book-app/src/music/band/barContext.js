@@ -99,10 +99,12 @@ export function* generateBarContexts(timeline, startIndex, seed) {
     const isBeforeEnding = Boolean(next?.bar.isEnding);
     const isEvenBar = arranged.barInPhrase % 2 === 1;
 
+    // In V8, adding fields after a leading spread gives each object a hidden class of its own, which
+    // slows every player that reads it.
     yield {
-      ...arranged,
       barIndex,
-      bar: next ? { ...bar, nextMeasure: next.bar.measure } : bar,
+      bar: next ? { nextMeasure: next.bar.measure, ...bar } : bar,
+      ...arranged,
       beatCount,
       beatSeconds: (bar.duration - (bar.ringSeconds ?? 0)) / beatCount,
       patternBar: bar.isEnding ? bar.step - ending.startStep : barIndex + claveOffset,

@@ -2,7 +2,7 @@ import { definingSemitones } from '../theory/chordTones.js';
 import { MAJOR_KEYS } from '../theory/keys.js';
 import { mod12, pitchClass } from '../theory/pitches.js';
 import { describeQuality } from '../theory/qualities.js';
-import { scalesFor } from '../theory/scales.js';
+import { getBestScaleSemitones } from '../theory/scales.js';
 
 /**
  * @typedef {object} Harmony A chord analyzed in its context. `root` and `bass` are pitch classes.
@@ -39,7 +39,7 @@ export function analyzeChord(chord, nextChord, key) {
     seventh,
     tones,
     definingTones: toPitchClassSet(definingSemitones(chord.quality)),
-    scale: scalesFor(chord, { key, next: nextChord })[0].semitones,
+    scale: getBestScaleSemitones(chord, { key, next: nextChord }),
     isDominant: seventh === 10 && third !== 3,
     isSlash: bass !== root,
   };

@@ -103,7 +103,7 @@ export function* perform(song, options) {
 
   const ensemble = createEnsemble(timeline.style, sounds, seed);
   for (const context of generateBarContexts(timeline, startIndex, seed)) {
-    yield { ...context.bar, time, notes: ensemble.playBar(context, time) };
+    yield { time, notes: ensemble.playBar(context, time), ...context.bar };
     time += context.bar.duration;
   }
 }

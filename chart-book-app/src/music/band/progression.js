@@ -99,7 +99,7 @@ export function createProgression({ chart, ending, passes, isLoop, barCount, get
       const harmony = getOrCreate(harmonies, `${change.text} ${next?.text} ${key}`, () =>
         analyzeChord(change.chord, next?.chord.isRest ? undefined : next?.chord, key)
       );
-      return { ...change, harmony };
+      return { harmony, ...change };
     });
   }
 

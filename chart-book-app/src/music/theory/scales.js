@@ -15,7 +15,7 @@ import { familyOf } from './scales/harmony.js';
 
 const MOST_SUGGESTIONS = 6;
 
-const built = new Map();
+const pitchesByScaleName = new Map();
 
 /**
  * Double accidentals are always simplified. Cb, Fb, E# and B# are simplified above the root of a
@@ -29,15 +29,30 @@ function spellScale(root, intervals) {
   );
 }
 
-function scaleOn(root, name) {
-  const id = root + name;
-  if (!built.has(id)) {
-    const intervals = SCALE_INTERVALS[name].split(' ');
-    const notes = spellScale(root, intervals);
-    const semitones = intervals.map(Interval.semitones);
-    built.set(id, { scale: { name, notes, semitones }, tones: toneSet(semitones) });
+const listIntervals = (name) => SCALE_INTERVALS[name].split(' ');
+
+/** The pitches of a scale above its root, as `semitones` and as the tone set `tones`. */
+function getScalePitches(name) {
+  if (!pitchesByScaleName.has(name)) {
+    const semitones = listIntervals(name).map(Interval.semitones);
+    pitchesByScaleName.set(name, { semitones, tones: toneSet(semitones) });
   }
-  return built.get(id);
+  return pitchesByScaleName.get(name);
+}
+
+function rankScaleNames(chord, context) {
+  const { root, quality, bass = root } = chord;
+  const hasTones = (tones) => (name) => holdsAll(getScalePitches(name).tones, tones);
+  const hasDefiningTones = hasTones(toneSet(definingSemitones(quality)));
+
+  const preferred = context?.key ? getPreferredScales(chord, context) : [];
+  const usual = [...preferred, ...FAMILY_SCALES[familyOf(chord)]].filter(hasDefiningTones);
+  const ranked = usual.length ? usual : Object.keys(SCALE_INTERVALS).filter(hasDefiningTones);
+
+  const written = toneSet(describeQuality(quality).semitones);
+  const withBass = written | toneSet([pitchClass(bass) - pitchClass(root)]);
+  const best = ranked.find(hasTones(withBass)) ?? ranked.find(hasTones(written)) ?? ranked[0];
+  return [...new Set([best, ...ranked])].slice(0, MOST_SUGGESTIONS);
 }
 
 /**
@@ -47,19 +62,13 @@ function scaleOn(root, name) {
  *   usual one for the quality.
  * @returns {Scale[]} At least one, best first.
  */
-export function scalesFor(chord, context) {
-  const { root, quality, bass = root } = chord;
-  const defining = toneSet(definingSemitones(quality));
-  const fitting = (names) =>
-    names.map((name) => scaleOn(root, name)).filter(({ tones }) => holdsAll(tones, defining));
+export const scalesFor = (chord, context) =>
+  rankScaleNames(chord, context).map((name) => ({
+    name,
+    notes: spellScale(chord.root, listIntervals(name)),
+    semitones: getScalePitches(name).semitones,
+  }));
 
-  const preferred = context?.key ? getPreferredScales(chord, context) : [];
-  const usual = fitting([...new Set([...preferred, ...FAMILY_SCALES[familyOf(chord)]])]);
-  const ranked = usual.length ? usual : fitting(Object.keys(SCALE_INTERVALS));
-
-  const written = toneSet(describeQuality(quality).semitones);
-  const withBass = written | toneSet([pitchClass(bass) - pitchClass(root)]);
-  const firstWith = (wanted) => ranked.find(({ tones }) => holdsAll(tones, wanted));
-  const best = firstWith(withBass) ?? firstWith(written) ?? ranked[0];
-  return [...new Set([best, ...ranked])].slice(0, MOST_SUGGESTIONS).map(({ scale }) => scale);
-}
+/** The `semitones` of the first scale of `scalesFor`, without the cost of spelling any notes. */
+export const getBestScaleSemitones = (chord, context) =>
+  getScalePitches(rankScaleNames(chord, context)[0]).semitones;
