@@ -5,6 +5,9 @@ import { BLOCK_FRAMES, BLOCK_PAIRS } from './frames.js';
 /** Fractional bits that a ramping gain has beyond GAIN_BITS. */
 const RAMP_BITS = 12;
 
+/** Keep `length` small: on Hermes, `subarray` allocates and clears an array of that length. */
+const createView = (pairs, startIndex, length) => pairs.subarray(startIndex, startIndex + length);
+
 function getEnvelope({ start, crest, stop, fade }, frame) {
   let level = 1;
   if (frame < crest) level = (frame - start) / (crest - start);
@@ -15,12 +18,13 @@ function getEnvelope({ start, crest, stop, fade }, frame) {
 /** Adds `voice` from `startFrame` to `endFrame`, along a linear segment of its envelope. */
 function addRamp(bus, block, voice, startFrame, endFrame) {
   const rampBits = RAMP_BITS;
-  const output = bus.subarray((startFrame - block) >> 1, (endFrame - block) >> 1);
-  const input = voice.wave.pairs.subarray((startFrame - voice.start) >> 1);
+  const pairCount = (endFrame - startFrame) >> 1;
+  const output = createView(bus, (startFrame - block) >> 1, pairCount);
+  const input = createView(voice.wave.pairs, (startFrame - voice.start) >> 1, pairCount);
   const scale = voice.gain * (1 << rampBits);
   let gain = (getEnvelope(voice, startFrame) * scale) | 0;
-  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / output.length) | 0;
-  for (let i = 0, end = output.length; i < end; i++, gain += slope) {
+  const slope = ((getEnvelope(voice, endFrame) * scale - gain) / pairCount) | 0;
+  for (let i = 0; i < pairCount; i++, gain += slope) {
     output[i] += input[i] * (gain >> rampBits);
   }
 }
@@ -72,7 +76,7 @@ function sumConstantVoices(bus, block, voices) {
       SUM_FUNCTIONS[MAX_GROUP_SIZE](bus, ...operands);
       operands = [bus, 1];
     }
-    const input = voice.wave.pairs.subarray((block - voice.start) >> 1);
+    const input = createView(voice.wave.pairs, (block - voice.start) >> 1, BLOCK_PAIRS);
     operands.push(input, (voice.gain * getEnvelope(voice, block)) | 0);
   }
   SUM_FUNCTIONS[operands.length / 2](bus, ...operands);
