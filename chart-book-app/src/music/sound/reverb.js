@@ -3,7 +3,8 @@ import { BLOCK_FRAMES, BLOCK_PAIRS, PAIR_SCALE } from './frames.js';
 // A feed-forward reverb at a quarter of the sample rate. A stage delays one of two signals and outputs
 // their sum and difference, so eight stages give each channel 256 decorrelated reflections. The
 // impulse response is finite, which lets a render start at any frame and still be exact.
-// Every array here holds packed pairs: see PAIR_SCALE.
+// Every array here holds packed pairs: see PAIR_SCALE. The `create` functions bind a loop to its
+// arrays, which lets a JIT treat them as constants.
 
 const DECIMATION = 4;
 const DECIMATED_PAIRS = BLOCK_PAIRS / DECIMATION;
@@ -35,9 +36,9 @@ function createDecimator(arrays) {
       const second = c + (b + (d + a) * 3);
       // With the gains of the kernel, the stages and `interpolate`, this shift gives -12.5 dB in all.
       output[i] =
-        (first >> 15) +
-        ((first * inversePairScale) >> 15) +
-        pairScale * ((second >> 15) + ((second * inversePairScale) >> 15));
+        (first >> 16) +
+        ((first * inversePairScale) >> 16) +
+        pairScale * ((second >> 16) + ((second * inversePairScale) >> 16));
     }
   };
 }
@@ -90,22 +91,27 @@ function createDiffuser(arrays) {
   };
 }
 
-/**
- * Upsamples `input` into `output`, which must hold the previous block, with a gain of 2. It
- * interpolates linearly to half the sample rate, and gives both frames of a pair the same value.
- */
+/** Interpolates `input` linearly, with a gain of 4. `output` must hold the previous block. */
 function interpolate(input, output) {
-  const bothFrames = 1 + PAIR_SCALE;
+  // Multiplying a sample by these gives a pair whose frames are both 2 or 4 times that sample.
+  const doubledPair = 2 * (1 + PAIR_SCALE);
+  const quadrupledPair = 4 * (1 + PAIR_SCALE);
   const inversePairScale = 1 / PAIR_SCALE;
-  let second = output[output.length - 1] / 2;
+  let second = Math.round(output[output.length - 1] / quadrupledPair) | 0;
   for (let i = 0, j = 0, end = input.length; i < end; i++, j += DECIMATION) {
-    const pair = input[i];
-    const first = bothFrames * (pair | 0);
-    output[j] = second + first;
-    output[j + 1] = first + first;
-    second = bothFrames * ((pair * inversePairScale) | 0);
-    output[j + 2] = first + second;
-    output[j + 3] = second + second;
+    const inputPair = input[i];
+
+    const first = inputPair | 0;
+    let delta = first - second;
+    let outputPair = quadrupledPair * first - delta;
+    output[j] = outputPair - doubledPair * delta;
+    output[j + 1] = outputPair;
+
+    second = (inputPair * inversePairScale) | 0;
+    delta = second - first;
+    outputPair = quadrupledPair * second - delta;
+    output[j + 2] = outputPair - doubledPair * delta;
+    output[j + 3] = outputPair;
   }
 }
 

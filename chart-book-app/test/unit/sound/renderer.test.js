@@ -21,6 +21,7 @@ import {
   extractChannel,
   measurePeakDb,
   measureRmsDb,
+  measureTrebleDb,
   sliceSeconds,
 } from '../../fakes/audioMetrics.js';
 import { assertAbove, assertBelow, assertWithin } from '../../fakes/numberAssertions.js';
@@ -221,6 +222,12 @@ test('a short note leaves a quiet reverb tail', () => {
   const pcm = renderer.render([createNote('organ', 72, { duration: 0.1 })], 0, SAMPLE_RATE);
 
   assertWithin(measureRmsDb(sliceSeconds(extractChannel(pcm), 0.2, 0.3)), -52, 15);
+});
+
+test('the reverb adds no images of a low note above 15 kHz', () => {
+  const pcm = renderer.render([createNote('vibraphone', 60, { velocity: 80 })], 0, SAMPLE_RATE);
+
+  assertBelow(measureTrebleDb(extractChannel(pcm), 15000), -50);
 });
 
 test('rendering a sound that was not loaded throws', async () => {
