@@ -10,6 +10,7 @@ import { STYLES } from '../../chart-book-app/src/music/band/styles.js';
 import { toFrames } from '../../chart-book-app/src/music/sound/frames.js';
 import { ABA_BARS, createPerformance } from '../../chart-book-app/test/fakes/audioFixtures.js';
 import { measureLufs } from '../../chart-book-app/test/fakes/audioMetrics.js';
+import { assertStyleIds } from '../assertStyleIds.js';
 import { getTargetLufs } from './targets.js';
 
 const TABLE_URL = new URL('../../chart-book-app/src/music/band/mixGainTable.js', import.meta.url);
@@ -48,8 +49,7 @@ function formatStyle(styleId, gainsByRole) {
 }
 
 const requestedIds = process.argv.slice(2);
-const unknownId = requestedIds.find((id) => !STYLES.some((style) => style.id === id));
-if (unknownId) throw new Error(`Unknown style id: ${unknownId}`);
+assertStyleIds(requestedIds);
 
 const styleLines = STYLES.flatMap((style) => {
   const isRequested = requestedIds.length === 0 || requestedIds.includes(style.id);
