@@ -16,6 +16,7 @@ import { familyOf } from './scales/harmony.js';
 const MOST_SUGGESTIONS = 6;
 
 const pitchesByScaleName = new Map();
+const scalesById = new Map();
 
 /**
  * Double accidentals are always simplified. Cb, Fb, E# and B# are simplified above the root of a
@@ -38,6 +39,16 @@ function getScalePitches(name) {
     pitchesByScaleName.set(name, { semitones, tones: toneSet(semitones) });
   }
   return pitchesByScaleName.get(name);
+}
+
+/** @returns {Scale} */
+function getScale(root, name) {
+  const id = root + name;
+  if (!scalesById.has(id)) {
+    const notes = spellScale(root, listIntervals(name));
+    scalesById.set(id, { name, notes, semitones: getScalePitches(name).semitones });
+  }
+  return scalesById.get(id);
 }
 
 function rankScaleNames(chord, context) {
@@ -63,11 +74,7 @@ function rankScaleNames(chord, context) {
  * @returns {Scale[]} At least one, best first.
  */
 export const scalesFor = (chord, context) =>
-  rankScaleNames(chord, context).map((name) => ({
-    name,
-    notes: spellScale(chord.root, listIntervals(name)),
-    semitones: getScalePitches(name).semitones,
-  }));
+  rankScaleNames(chord, context).map((name) => getScale(chord.root, name));
 
 /** The `semitones` of the first scale of `scalesFor`, without the cost of spelling any notes. */
 export const getBestScaleSemitones = (chord, context) =>
