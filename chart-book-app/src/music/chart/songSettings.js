@@ -26,12 +26,13 @@ import { keyDistance, shiftKey } from '../theory/keys.js';
  */
 
 export const ROLES = ['comp', 'extra', 'bass', 'drums'];
+export const DEFAULT_VOLUME = 80;
 
 const UNCHANGED = {
   chosenKey: null,
   numbers: false,
   capo: 0,
-  mixer: Object.fromEntries(ROLES.map((role) => [role, { volume: 80, muted: false }])),
+  mixer: Object.fromEntries(ROLES.map((role) => [role, { volume: DEFAULT_VOLUME, muted: false }])),
   sounds: {},
   practice: { tempoStep: 0, tempoEvery: 1, tempoMax: 300, keyMode: 'off', keyEvery: 1 },
   loop: null,

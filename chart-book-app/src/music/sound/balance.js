@@ -1,3 +1,4 @@
+import { DEFAULT_VOLUME } from '../chart/songSettings.js';
 import { GAIN_BITS } from './frames.js';
 
 /**
@@ -12,7 +13,6 @@ const BUS_GAINS = { dry: 1, center: 1, left: SIDE_BUS_GAIN, right: SIDE_BUS_GAIN
 const MASTER_DECIBELS = -20;
 const REFERENCE_VELOCITY = 90;
 const VELOCITY_CURVE = 1.6;
-const DEFAULT_VOLUME = 80;
 const VOLUME_CURVE = 1.5;
 
 /** All clips start equally loud, so these make up for how many notes sound and how long they last. */

@@ -18,15 +18,6 @@ const PREPARED_FRAMES = toFrames(0.25);
 
 const blockStart = (frame) => Math.floor(frame / BLOCK_FRAMES) * BLOCK_FRAMES;
 
-/** Filters `voices` in place and in order, so that mixing a block allocates nothing. */
-function removeEndedVoices(voices, frame) {
-  let keptCount = 0;
-  for (const voice of voices) {
-    if (voice.end > frame) voices[keptCount++] = voice;
-  }
-  while (voices.length > keptCount) voices.pop();
-}
-
 /** Turns notes into 16-bit stereo, with the clips that `bank` holds at the time. */
 export function createRenderer(bank) {
   const cache = createWaveCache();
@@ -44,12 +35,12 @@ export function createRenderer(bank) {
 
   function mixBlocks(voices, from, to) {
     const output = new Int32Array(to - from);
-    const sounding = [];
+    let sounding = [];
     let next = 0;
     for (let block = from; block < to; block += BLOCK_FRAMES) {
       const blockEnd = block + BLOCK_FRAMES;
       while (next < voices.length && voices[next].start < blockEnd) sounding.push(voices[next++]);
-      removeEndedVoices(sounding, block);
+      sounding = sounding.filter(({ end }) => end > block);
       for (const { wave, start, end } of sounding) {
         const frameCount = Math.min(end, blockEnd) - start;
         if (wave.filled <= frameCount) cache.fill(wave, frameCount, end - start);
